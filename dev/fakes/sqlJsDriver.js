@@ -1,0 +1,71 @@
+import initSqlJs from 'sql.js';
+
+/** Wraps a sql.js database in the part of expo-sqlite's API that the app calls. */
+function createConnection(sqlDatabase) {
+  async function getAllAsync(sql, parameters = []) {
+    const statement = sqlDatabase.prepare(sql, parameters);
+    try {
+      const rows = [];
+      while (statement.step()) rows.push(statement.getAsObject());
+      return rows;
+    } finally {
+      statement.free();
+    }
+  }
+
+  return {
+    sqlDatabase,
+    getAllAsync,
+    async getFirstAsync(sql, parameters) {
+      const [row = null] = await getAllAsync(sql, parameters);
+      return row;
+    },
+    async execAsync(sql) {
+      sqlDatabase.exec(sql);
+    },
+    async runAsync(sql, parameters = []) {
+      sqlDatabase.run(sql, parameters);
+      return { changes: sqlDatabase.getRowsModified() };
+    },
+    async withTransactionAsync(task) {
+      try {
+        await this.execAsync('BEGIN');
+        await task();
+        await this.execAsync('COMMIT');
+      } catch (error) {
+        await this.execAsync('ROLLBACK');
+        throw error;
+      }
+    },
+    async closeAsync() {
+      sqlDatabase.close();
+    },
+  };
+}
+
+/**
+ * Returns a `databaseDriver` on real SQLite, in memory. Its database outlives
+ * `closeAsync`, as a file does, so opening it again is an app restart.
+ */
+export function createSqlJsDriver() {
+  let liveConnection = null;
+
+  async function deserialize(bytes) {
+    const { Database } = await initSqlJs();
+    return createConnection(new Database(bytes));
+  }
+
+  return {
+    async open() {
+      liveConnection ??= { ...(await deserialize()), async closeAsync() {} };
+      return liveConnection;
+    },
+    async serialize({ sqlDatabase }) {
+      const bytes = sqlDatabase.export();
+      // `export` reopens the database, which resets its pragmas.
+      sqlDatabase.exec('PRAGMA foreign_keys = ON');
+      return bytes;
+    },
+    deserialize,
+  };
+}

@@ -1,0 +1,17 @@
+export const ROUTES = {
+  HISTORY: 'History',
+  WIZARD: 'Wizard',
+  PROPOSAL_DETAIL: 'ProposalDetail',
+  SIGNATURE: 'Signature',
+  PDF_PREVIEW: 'PdfPreview',
+  INSIGHTS: 'Insights',
+  PROFILES: 'Profiles',
+  PROFILE_EDIT: 'ProfileEdit',
+  PAYWALL: 'Paywall',
+  TERMS_OF_USE: 'TermsOfUse',
+  PRIVACY_POLICY: 'PrivacyPolicy',
+  SETTINGS: 'Settings',
+  SAVED_CLIENTS: 'SavedClients',
+  SAVED_LINE_ITEMS: 'SavedLineItems',
+  TEMPLATES: 'Templates',
+};

@@ -1,0 +1,42 @@
+import isoCurrencies from 'currency-codes/data';
+
+const FALLBACK_CURRENCY = 'USD';
+
+// Precious metals, fund and accounting units, and test codes.
+const NON_CIRCULATING_CODES =
+  'BOV CHE CHW CLF COU MXV USN UYI UYW XAG XAU XBA XBB XBC XBD XDR XPD XPT XSU XTS XUA XXX'.split(
+    ' ',
+  );
+
+// Introduced after the ISO 4217 edition that currency-codes ships.
+const CARIBBEAN_GUILDER = {
+  code: 'XCG',
+  currency: 'Caribbean Guilder',
+  digits: 2,
+};
+
+/** Every circulating ISO 4217 currency as `{ code, name, fractionDigits }`, ordered by code. */
+export const CURRENCIES = [...isoCurrencies, CARIBBEAN_GUILDER]
+  .filter(({ code }) => !NON_CIRCULATING_CODES.includes(code))
+  .map(({ code, currency, digits }) => ({
+    code,
+    name: currency,
+    fractionDigits: digits,
+  }))
+  .sort((first, second) => (first.code < second.code ? -1 : 1));
+
+const currenciesByCode = new Map(
+  CURRENCIES.map(currency => [currency.code, currency]),
+);
+
+export function isCurrencyCode(code) {
+  return currenciesByCode.has(code);
+}
+
+export function getFractionDigits(currency) {
+  return currenciesByCode.get(currency).fractionDigits;
+}
+
+export function getRegionCurrency({ currencyCode }) {
+  return isCurrencyCode(currencyCode) ? currencyCode : FALLBACK_CURRENCY;
+}

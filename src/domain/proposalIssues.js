@@ -1,0 +1,87 @@
+import { WIZARD_STEPS } from './proposal';
+import {
+  clientStepSchema,
+  scopeStepSchema,
+  termsStepSchema,
+} from './schemas/proposalSchemas';
+import { AppError, ERROR_CODES } from './errors';
+import {
+  calculateTotals,
+  isRecurringOnly,
+  sumInstallmentPercents,
+} from './totals';
+
+// An issue is `{ step, field, code, ...values }`: something that blocks Next and export.
+
+function findSchemaIssues(schema, proposal) {
+  try {
+    schema.validateSync(proposal, { abortEarly: false });
+    return [];
+  } catch (error) {
+    return error.inner.map(({ path, message }) => ({
+      field: path,
+      ...message,
+    }));
+  }
+}
+
+function findSenderIssues({ profileId }) {
+  return profileId ? [] : [{ field: 'profileId', code: 'required' }];
+}
+
+function findItemIssues(proposal) {
+  if (proposal.lineItems.length === 0)
+    return [{ field: 'lineItems', code: 'required' }];
+  if (!proposal.overallDiscountAmount) return [];
+
+  const totals = calculateTotals(proposal);
+  const isDiscountTooLarge =
+    !isRecurringOnly(totals) &&
+    proposal.overallDiscountAmount > totals.subtotal;
+  return isDiscountTooLarge
+    ? [{ field: 'overallDiscountAmount', code: 'discountAboveSubtotal' }]
+    : [];
+}
+
+function findInstallmentIssues(proposal) {
+  const percentSum = sumInstallmentPercents(proposal.installments);
+  const isValid =
+    proposal.installments.length === 0 ||
+    percentSum === '100' ||
+    isRecurringOnly(calculateTotals(proposal));
+  return isValid ? [] : [{ field: 'installments', code: 'invalidPercentSum' }];
+}
+
+const ISSUE_FINDERS = {
+  [WIZARD_STEPS.SENDER]: findSenderIssues,
+  [WIZARD_STEPS.CLIENT]: proposal =>
+    findSchemaIssues(clientStepSchema, proposal),
+  [WIZARD_STEPS.SCOPE]: proposal => findSchemaIssues(scopeStepSchema, proposal),
+  [WIZARD_STEPS.ITEMS]: findItemIssues,
+  [WIZARD_STEPS.TERMS]: proposal => [
+    ...findInstallmentIssues(proposal),
+    ...findSchemaIssues(termsStepSchema, proposal),
+  ],
+};
+
+export function findStepIssues(proposal, step) {
+  return ISSUE_FINDERS[step](proposal).map(issue => ({ step, ...issue }));
+}
+
+/** Returns the issues of every step, in step order. */
+export function findExportIssues(proposal) {
+  return Object.values(WIZARD_STEPS).flatMap(step =>
+    findStepIssues(proposal, step),
+  );
+}
+
+export function assertExportable(proposal) {
+  const issues = findExportIssues(proposal);
+  if (issues.length > 0) {
+    throw new AppError(
+      ERROR_CODES.PROPOSAL_INCOMPLETE,
+      `Cannot export proposalId=${proposal.id}: invalid fields=${issues.map(issue => issue.field)}`,
+      { issues },
+    );
+  }
+}
