@@ -8,7 +8,10 @@ const NON_CIRCULATING_CODES =
     ' ',
   );
 
-// Introduced after the ISO 4217 edition that currency-codes ships.
+// Withdrawn since the ISO 4217 edition that currency-codes ships.
+const WITHDRAWN_CODES = ['ANG', 'BGN', 'CUC'];
+
+// Introduced since that edition.
 const CARIBBEAN_GUILDER = {
   code: 'XCG',
   currency: 'Caribbean Guilder',
@@ -17,7 +20,10 @@ const CARIBBEAN_GUILDER = {
 
 /** Every circulating ISO 4217 currency as `{ code, name, fractionDigits }`, ordered by code. */
 export const CURRENCIES = [...isoCurrencies, CARIBBEAN_GUILDER]
-  .filter(({ code }) => !NON_CIRCULATING_CODES.includes(code))
+  .filter(
+    ({ code }) =>
+      !NON_CIRCULATING_CODES.includes(code) && !WITHDRAWN_CODES.includes(code),
+  )
   .map(({ code, currency, digits }) => ({
     code,
     name: currency,

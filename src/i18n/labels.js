@@ -1,0 +1,129 @@
+import { getDisplayTotals, isRecurringOnly } from '../domain/totals';
+
+/** Returns the wording of amounts and taxes that screens and documents share. */
+export function createLabels(t, formatter) {
+  /** "£144.00", or "£144.00 a month" with a `billingPeriod`. */
+  function formatAmount(amount, currency, billingPeriod) {
+    const money = formatter.formatMoney(amount, currency);
+    return billingPeriod
+      ? t(`labels.amountPerPeriod.${billingPeriod}`, { amount: money })
+      : money;
+  }
+
+  function formatDisplayTotals(displayTotals, currency) {
+    return displayTotals
+      .map(({ amount, billingPeriod }) =>
+        formatAmount(amount, currency, billingPeriod),
+      )
+      .join(' + ');
+  }
+
+  function formatTotal(totals, currency) {
+    return formatDisplayTotals(getDisplayTotals(totals), currency);
+  }
+
+  /** "VAT 20%". */
+  function formatTax({ name, rate }) {
+    return `${name || t('labels.tax')} ${formatter.formatPercent(rate)}`;
+  }
+
+  /** "GBP · VAT 20%", "CAD · GST 5% + QST 9.975%" or "EUR · No tax". */
+  function formatCurrencyAndTax({
+    currency,
+    taxName,
+    taxRate,
+    secondTaxName,
+    secondTaxRate,
+  }) {
+    const taxes = [
+      { name: taxName, rate: taxRate },
+      { name: secondTaxName, rate: secondTaxRate },
+    ].filter(({ rate }) => Number(rate) > 0);
+    return `${currency} · ${taxes.map(formatTax).join(' + ') || t('labels.noTax')}`;
+  }
+
+  /** "40 hours". */
+  function formatQuantity({ quantity, unit }) {
+    const quantityText = formatter.formatDecimal(quantity);
+    return unit ? `${quantityText} ${unit}` : quantityText;
+  }
+
+  /** "10% off". */
+  function formatLineDiscount({ discountPct }) {
+    return t('labels.percentOff', {
+      percent: formatter.formatPercent(discountPct),
+    });
+  }
+
+  /** "VAT 10% on €19,157.90". With a single tax on everything, the base is the row above. */
+  function formatTaxRowLabel(tax, { currency, pricesIncludeTax }, totals) {
+    const isBaseImplied =
+      totals.taxBreakdown.length === 1 &&
+      tax.taxableAmount === totals.total - totals.taxTotal;
+    const label = isBaseImplied
+      ? formatTax(tax)
+      : t('labels.taxOnBase', {
+          tax: formatTax(tax),
+          base: formatAmount(tax.taxableAmount, currency),
+        });
+    return pricesIncludeTax ? t('labels.includedTax', { tax: label }) : label;
+  }
+
+  /** Returns the `{ label, value }` rows above the total: subtotal, overall discount and taxes. */
+  function listBreakdownRows(proposal, totals) {
+    if (isRecurringOnly(totals)) {
+      return totals.recurringTotals.flatMap(periodTotals =>
+        listPeriodRows(proposal, periodTotals),
+      );
+    }
+    return listPeriodRows(proposal, totals);
+  }
+
+  function listPeriodRows(proposal, totals) {
+    const formatValue = amount =>
+      formatAmount(amount, proposal.currency, totals.billingPeriod);
+    const rows = [
+      { label: t('labels.subtotal'), value: formatValue(totals.subtotal) },
+    ];
+    if (totals.appliedDiscountAmount > 0) {
+      const label = proposal.overallDiscountPct
+        ? t('labels.percentDiscount', {
+            percent: formatter.formatPercent(proposal.overallDiscountPct),
+          })
+        : t('labels.discount');
+      rows.push({
+        label,
+        value: `−${formatValue(totals.appliedDiscountAmount)}`,
+      });
+    }
+    for (const tax of totals.taxBreakdown) {
+      rows.push({
+        label: formatTaxRowLabel(tax, proposal, totals),
+        value: formatValue(tax.taxAmount),
+      });
+    }
+    return rows;
+  }
+
+  /** Returns the lines under the total: "then £144.00 a month". */
+  function listRecurringNotes({ currency }, totals) {
+    if (isRecurringOnly(totals)) return [];
+    return totals.recurringTotals.map(({ total, billingPeriod }) =>
+      t('labels.thenAmount', {
+        amount: formatAmount(total, currency, billingPeriod),
+      }),
+    );
+  }
+
+  return {
+    formatAmount,
+    formatDisplayTotals,
+    formatTotal,
+    formatTax,
+    formatCurrencyAndTax,
+    formatQuantity,
+    formatLineDiscount,
+    listBreakdownRows,
+    listRecurringNotes,
+  };
+}
