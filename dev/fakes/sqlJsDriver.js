@@ -47,7 +47,9 @@ function createConnection(sqlDatabase) {
  * Returns a `databaseDriver` on real SQLite, in memory. Its database outlives
  * `closeAsync`, as a file does, so opening it again is an app restart.
  */
-export function createSqlJsDriver() {
+export function createSqlJsDriver(initialBytes) {
+  const archivedConnections = new Map();
+  let liveBytes = initialBytes;
   let liveConnection = null;
 
   async function deserialize(bytes) {
@@ -57,7 +59,10 @@ export function createSqlJsDriver() {
 
   return {
     async open() {
-      liveConnection ??= { ...(await deserialize()), async closeAsync() {} };
+      liveConnection ??= {
+        ...(await deserialize(liveBytes)),
+        async closeAsync() {},
+      };
       return liveConnection;
     },
     async serialize({ sqlDatabase }) {
@@ -67,5 +72,11 @@ export function createSqlJsDriver() {
       return bytes;
     },
     deserialize,
+    archivedConnections,
+    async archive(archiveName) {
+      archivedConnections.set(archiveName, liveConnection);
+      liveBytes = undefined;
+      liveConnection = null;
+    },
   };
 }

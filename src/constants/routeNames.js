@@ -14,4 +14,8 @@ export const ROUTES = {
   SAVED_CLIENTS: 'SavedClients',
   SAVED_LINE_ITEMS: 'SavedLineItems',
   TEMPLATES: 'Templates',
+  BACKUP: 'Backup',
+  RESTORE: 'Restore',
+  CSV_EXPORT: 'CsvExport',
+  STARTUP_FAILURE: 'StartupFailure',
 };

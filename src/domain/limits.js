@@ -1,5 +1,3 @@
-import { AppError, ERROR_CODES } from './errors';
-
 export const FREE_LIMITS = { proposal: 3, profile: 1 };
 
 export const MAX_LINE_ITEM_COUNT = 500;
@@ -23,16 +21,6 @@ export const MAX_TEXT_LENGTHS = {
 };
 
 /** `recordType` is a key of FREE_LIMITS; `recordCount` is how many already exist. */
-export function canCreateRecord({ recordType, recordCount, isPremium }) {
-  return isPremium || recordCount < FREE_LIMITS[recordType];
-}
-
-export function assertCanCreateRecord({ recordType, recordCount, isPremium }) {
-  if (!canCreateRecord({ recordType, recordCount, isPremium })) {
-    throw new AppError(
-      ERROR_CODES.FREE_LIMIT_REACHED,
-      `Free limit reached: recordType=${recordType}, recordCount=${recordCount}`,
-      { recordType },
-    );
-  }
+export function hasReachedFreeLimit(recordType, recordCount) {
+  return recordCount >= FREE_LIMITS[recordType];
 }

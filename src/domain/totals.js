@@ -137,6 +137,18 @@ export function getDisplayTotals(totals) {
   }));
 }
 
+/** Returns the figures that a proposal's row keeps for lists and aggregates. */
+export function toStoredTotals(totals) {
+  const { subtotal, discountTotal, taxTotal, total } = totals;
+  return {
+    subtotal,
+    discountTotal,
+    taxTotal,
+    total,
+    displayTotals: getDisplayTotals(totals),
+  };
+}
+
 /** Checks with every option selected, so that no acceptance can exceed MAX_AMOUNT later. */
 export function exceedsAmountLimit(proposal) {
   const totals = calculateTotals(

@@ -1,0 +1,111 @@
+import {
+  createSelector,
+  createSlice,
+  isFulfilled,
+  original,
+} from '@reduxjs/toolkit';
+import { getSummaryPage } from '../../database/repositories/proposalRepository';
+import { toProposalSummary } from '../../domain/proposal';
+import { appDataLoaded } from '../actions';
+import { createThunk, createTransactionThunk } from '../createThunk';
+import {
+  changeProposalStatus,
+  createProposal,
+  deleteProposal,
+  duplicateProposal,
+  updateProposal,
+} from './proposalsSlice';
+
+const BACKGROUND_PAGE_SIZE = 500;
+
+const loadSummaryPage = createTransactionThunk(
+  'history/loadPage',
+  getSummaryPage,
+);
+
+/** Loads the summaries after the first page. Each page is its own transaction, so writes get between them. */
+export const loadRemainingSummaries = createThunk(
+  'history/loadRemaining',
+  async (_argument, { dispatch, getState }) => {
+    while (getState().history.nextCursor) {
+      const cursor = getState().history.nextCursor;
+      await dispatch(
+        loadSummaryPage({ cursor, pageSize: BACKGROUND_PAGE_SIZE }),
+      ).unwrap();
+    }
+  },
+);
+
+/**
+ * `pages` holds the summaries as they were read. A write puts its summary, or
+ * null for a deletion, in `changesById`, so it costs the same at any history size.
+ */
+const historySlice = createSlice({
+  name: 'history',
+  initialState: { pages: [], nextCursor: null, changesById: {} },
+  reducers: {},
+  extraReducers: builder => {
+    builder
+      .addCase(appDataLoaded, (_state, { payload: { summaryPage } }) => ({
+        pages: [summaryPage.summaries],
+        nextCursor: summaryPage.nextCursor,
+        changesById: {},
+      }))
+      .addCase(loadSummaryPage.fulfilled, (state, { payload, meta }) => {
+        // A page that was requested before a restore, or twice, does not follow the last one.
+        if (meta.arg.cursor !== original(state).nextCursor) return;
+        state.pages.push(payload.summaries);
+        state.nextCursor = payload.nextCursor;
+      })
+      .addCase(deleteProposal.fulfilled, (state, { meta }) => {
+        state.changesById[meta.arg] = null;
+      })
+      .addMatcher(
+        isFulfilled(
+          createProposal,
+          duplicateProposal,
+          updateProposal,
+          changeProposalStatus,
+        ),
+        (state, { payload }) => {
+          state.changesById[payload.id] = toProposalSummary(payload);
+        },
+      );
+  },
+});
+
+export const historyReducer = historySlice.reducer;
+
+function compareNewestFirst(first, second) {
+  const field = first.updatedAt === second.updatedAt ? 'number' : 'updatedAt';
+  return first[field] < second[field] ? 1 : -1;
+}
+
+/** Merges two lists that are each ordered newest first. */
+function mergeSummaries(changedSummaries, storedSummaries) {
+  const summaries = [];
+  let changedIndex = 0;
+  for (const stored of storedSummaries) {
+    while (
+      changedIndex < changedSummaries.length &&
+      compareNewestFirst(changedSummaries[changedIndex], stored) < 0
+    ) {
+      summaries.push(changedSummaries[changedIndex]);
+      changedIndex += 1;
+    }
+    summaries.push(stored);
+  }
+  return summaries.concat(changedSummaries.slice(changedIndex));
+}
+
+/** Every loaded summary, newest updated first. An unchanged summary keeps its identity. */
+export const selectSummaries = createSelector(
+  [state => state.history.pages, state => state.history.changesById],
+  (pages, changesById) =>
+    mergeSummaries(
+      Object.values(changesById).filter(Boolean).sort(compareNewestFirst),
+      pages.flat().filter(({ id }) => !(id in changesById)),
+    ),
+);
+
+export const selectHasAllSummaries = state => state.history.nextCursor === null;

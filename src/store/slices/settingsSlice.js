@@ -1,0 +1,39 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { findAvailableNumber } from '../../database/repositories/numberRepository';
+import { updateSettings } from '../../database/repositories/settingsRepository';
+import { appDataLoaded } from '../actions';
+import { createTransactionThunk } from '../createThunk';
+
+/** Takes the changed settings. */
+export const saveSettings = createTransactionThunk(
+  'settings/save',
+  updateSettings,
+);
+
+/** Takes `{ numberPrefix, nextNumber }` and returns the `{ number }` that would really be issued. */
+export const previewNextNumber = createTransactionThunk(
+  'settings/previewNextNumber',
+  findAvailableNumber,
+);
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  // What the app shows with until the database has been read.
+  initialState: {
+    language: null,
+    dateFormat: 'PP',
+    appearance: 'system',
+    cachedIsPremium: false,
+  },
+  reducers: {},
+  extraReducers: builder => {
+    builder
+      .addCase(appDataLoaded, (_state, { payload }) => payload.settings)
+      .addCase(saveSettings.fulfilled, (_state, { payload }) => payload);
+  },
+});
+
+export const settingsReducer = settingsSlice.reducer;
+
+export const selectSettings = state => state.settings;
+export const selectIsPremium = state => state.settings.cachedIsPremium;
