@@ -1,0 +1,35 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// jest-expo's own `randomUUID` returns undefined.
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+}));
+
+// FlashList's own jestSetup refers to an export that version 2.0 does not have.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const listLayout = { x: 0, y: 0, width: 390, height: 900 };
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({ ...listLayout, height: 100 }),
+  };
+});
+
+setUpTests();
+
+// React Native loads components on first render, which a cold cache makes slow.
+configure({ asyncUtilTimeout: 20_000 });
