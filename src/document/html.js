@@ -37,5 +37,9 @@ export function html(literals, ...values) {
   );
 }
 
-/** The same tag under the name that makes Prettier and editors treat it as CSS. */
+/**
+ * The same tag, under the name that Prettier formats as CSS. Escaping keeps a
+ * value inside the style element but not inside its declaration, so interpolate
+ * only numbers and validated colors.
+ */
 export const css = html;
