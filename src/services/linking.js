@@ -1,0 +1,6 @@
+import { openSettings, openURL } from 'expo-linking';
+
+export const linking = {
+  openSettings,
+  openUrl: openURL,
+};
