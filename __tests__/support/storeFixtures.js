@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { LINE_ITEM_DEFAULTS } from '../../src/domain/proposal';
 import { STATUS } from '../../src/domain/status';
@@ -85,4 +86,10 @@ export async function createTestStore(services = createFakeServices()) {
     markProposal,
     selectRows,
   };
+}
+
+export function createPremiumTestStore() {
+  return createTestStore(
+    createFakeServices({ billing: createFakeBilling({ isPremium: true }) }),
+  );
 }

@@ -55,11 +55,10 @@ export function createLabels(t, formatter) {
     });
   }
 
-  /** "VAT 10% on €19,157.90". With a single tax on everything, the base is the row above. */
+  /** "VAT 10% on €19,157.90". A single tax on the whole subtotal does not repeat it. */
   function formatTaxRowLabel(tax, { currency, pricesIncludeTax }, totals) {
     const isBaseImplied =
-      totals.taxBreakdown.length === 1 &&
-      tax.taxableAmount === totals.total - totals.taxTotal;
+      totals.taxBreakdown.length === 1 && tax.taxableAmount === totals.subtotal;
     const label = isBaseImplied
       ? formatTax(tax)
       : t('labels.taxOnBase', {

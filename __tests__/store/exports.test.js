@@ -1,0 +1,61 @@
+import { PICKED_LOGO_URI } from '../../dev/fakes/createFakeServices';
+import { updateProfile } from '../../src/store/slices/profilesSlice';
+import { exportProposalPdf } from '../../src/store/thunks/exportThunks';
+import { createTestStore } from '../support/storeFixtures';
+
+async function exportHtml({ runThunk, services }, proposalId) {
+  const { uri } = await runThunk(exportProposalPdf(proposalId));
+  return services.pdfPrinter.jobsByUri.get(uri).html;
+}
+
+test('refreshes the sender snapshot at each export', async () => {
+  const { addProposal, getProposal, runThunk } = await createTestStore();
+  const { id, profileId } = await addProposal({ status: 'Sent' });
+  await runThunk(
+    updateProfile({ profileId, changes: { name: 'Northline Ltd' } }),
+  );
+
+  await runThunk(exportProposalPdf(id));
+
+  expect(await getProposal(id)).toMatchObject({
+    senderSnapshot: { name: 'Northline Ltd' },
+  });
+});
+
+test('keeps the sender snapshot when only the profile is edited', async () => {
+  const { addProposal, getProposal, runThunk } = await createTestStore();
+  const { id, profileId } = await addProposal({ status: 'Sent' });
+
+  await runThunk(
+    updateProfile({ profileId, changes: { name: 'Northline Ltd' } }),
+  );
+
+  expect(await getProposal(id)).toMatchObject({
+    senderSnapshot: { name: 'Northline Studio' },
+  });
+});
+
+test('embeds the logo as a data URI', async () => {
+  const testStore = await createTestStore();
+  await testStore.addProfile({ pickedLogoUri: PICKED_LOGO_URI });
+  const { id } = await testStore.addProposal();
+
+  expect(await exportHtml(testStore, id)).toContain(PICKED_LOGO_URI);
+});
+
+test('skips a logo whose file is missing', async () => {
+  const testStore = await createTestStore();
+  await testStore.addProfile({ logoUri: 'missing.png' });
+  const { id } = await testStore.addProposal();
+
+  expect(await exportHtml(testStore, id)).not.toContain('<img');
+});
+
+test('prints the next revision number on a draft that was sent before', async () => {
+  const testStore = await createTestStore();
+  const { id } = await testStore.addProposal({ status: 'Sent' });
+
+  await testStore.editProposal(id, { title: 'Booking app' });
+
+  expect(await exportHtml(testStore, id)).toContain('Revision 2');
+});
