@@ -11,6 +11,7 @@ export { default as library } from './library.json';
 export { default as premium } from './premium.json';
 export { default as preview } from './preview.json';
 export { default as profiles } from './profiles.json';
+export { default as proposal } from './proposal.json';
 export { default as settings } from './settings.json';
 export { default as startup } from './startup.json';
 export { default as templates } from './templates.json';
