@@ -1,0 +1,78 @@
+import { ActivityIndicator } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import AppText from '../text/AppText';
+import Icon from '../text/Icon';
+import AppPressable from './AppPressable';
+
+const LABEL_COLORS = {
+  primary: 'onPrimary',
+  secondary: 'onSurface',
+  destructive: 'onError',
+  text: 'onAccentContainer',
+};
+
+export default function Button({
+  label,
+  variant = 'primary',
+  color = LABEL_COLORS[variant],
+  icon,
+  trailingIcon,
+  isLoading,
+  isCompact,
+  style,
+  ...pressableProps
+}) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const hasSmallLabel = isCompact || variant === 'text';
+  return (
+    <AppPressable
+      aria-label={label}
+      isLoading={isLoading}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        styles[variant],
+        style,
+      ]}
+      {...pressableProps}
+    >
+      {isLoading && <ActivityIndicator color={colors[color]} />}
+      {icon && !isLoading && <Icon icon={icon} color={color} />}
+      <AppText
+        variant={hasSmallLabel ? 'bodyStrong' : 'button'}
+        color={color}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {trailingIcon && <Icon icon={trailingIcon} color={color} />}
+    </AppPressable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  button: {
+    minHeight: SIZES.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
+  compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg },
+  primary: { backgroundColor: colors.primary },
+  secondary: {
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  destructive: { backgroundColor: colors.error },
+  text: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import Button from '../buttons/Button';
+import Backdrop from '../layout/Backdrop';
+import Portal from '../layout/Portal';
+import AppText from '../text/AppText';
+import { useAnnouncement } from './useAnnouncement';
+
+export default function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onResolve,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const handleCancel = () => onResolve(false);
+  useAnnouncement(title);
+
+  return (
+    <Portal>
+      <Backdrop onDismiss={handleCancel}>
+        <View
+          role="alertdialog"
+          aria-modal
+          onAccessibilityEscape={handleCancel}
+          style={styles.dialog}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.scrollView}
+            contentContainerStyle={styles.texts}
+          >
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {Boolean(message) && (
+              <AppText color="onSurfaceVariant">{message}</AppText>
+            )}
+          </ScrollView>
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel ?? t('common.ok')}
+            onPress={() => onResolve(true)}
+          />
+          {cancelLabel !== null && (
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={handleCancel}
+            />
+          )}
+        </View>
+      </Backdrop>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '84%',
+    margin: 'auto',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  scrollView: { flexGrow: 0 },
+  texts: { gap: SPACING.sm, paddingBottom: SPACING.md },
+}));

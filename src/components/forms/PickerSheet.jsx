@@ -1,0 +1,48 @@
+import { Platform } from 'react-native';
+import Sheet from '../layout/Sheet';
+import OptionList from './OptionList';
+import OptionWheel from './OptionWheel';
+import SearchableOptionList from './SearchableOptionList';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 15;
+
+/**
+ * One choice among `options`, each `{ value, label }`. Choosing closes the sheet.
+ * Android gets a list, because its native picker would open a second popup.
+ */
+export default function PickerSheet({
+  isVisible,
+  title,
+  options,
+  value,
+  onSelect,
+  onClose,
+}) {
+  function handleSelect(selectedValue) {
+    onClose();
+    onSelect(selectedValue);
+  }
+
+  const sheetProps = { isVisible, title, onClose };
+  const optionProps = { label: title, options, value, onSelect: handleSelect };
+
+  if (Platform.OS === 'ios') {
+    return (
+      <Sheet {...sheetProps}>
+        <OptionWheel {...optionProps} />
+      </Sheet>
+    );
+  }
+  if (options.length > MAX_OPTIONS_WITHOUT_SEARCH) {
+    return (
+      <Sheet hasList {...sheetProps}>
+        <SearchableOptionList {...optionProps} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet {...sheetProps}>
+      <OptionList {...optionProps} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FooterHeightContext } from '../../contexts/FooterHeightContext';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
+import ScreenHeader from './ScreenHeader';
+import { useBottomInset } from './useBottomInset';
+
+export default function Screen({ footer, children, ...headerProps }) {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  const { bottomInset, keyboardOverlap } = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <ScreenHeader {...headerProps} />
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        <View style={styles.content}>{children}</View>
+      </FooterHeightContext>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: keyboardOverlap }}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottomInset }]}
+        >
+          <View style={styles.footerContent}>{footer}</View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { ...CONTENT_COLUMN, flex: 1 },
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  footerContent: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+}));

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** The OverlayProvider's `requestConfirmation` function. */
+export const ConfirmationContext = createContext(null);
