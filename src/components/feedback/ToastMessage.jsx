@@ -1,8 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
+import {
+  RADIUS,
+  SIZES,
+  SPACING,
+  TRANSITION_DURATION_MS,
+} from '../../theme/metrics';
 import Button from '../buttons/Button';
 import AppText from '../text/AppText';
 import Icon from '../text/Icon';
@@ -16,13 +21,7 @@ const APPEARANCES = {
   error: { icon: CircleAlert, iconColor: 'onError', textColor: 'onError' },
 };
 
-export default function ToastMessage({
-  type,
-  message,
-  action,
-  isVisible,
-  onHide,
-}) {
+export default function ToastMessage({ type, message, action, onHide }) {
   const styles = useStyles();
   const { icon, iconColor, textColor } = APPEARANCES[type];
 
@@ -31,9 +30,11 @@ export default function ToastMessage({
     action.onPress();
   }
 
-  // The library keeps a hidden toast mounted off screen.
   return (
-    <View aria-hidden={!isVisible} style={[styles.toast, styles[type]]}>
+    <Animated.View
+      entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
+      style={[styles.toast, styles[type]]}
+    >
       <Icon icon={icon} color={iconColor} />
       <AppText
         role="alert"
@@ -48,11 +49,11 @@ export default function ToastMessage({
           variant="text"
           color={iconColor}
           label={action.label}
-          isDisabled={!isVisible}
+
           onPress={runAction}
         />
       )}
-    </View>
+    </Animated.View>
   );
 }
 
