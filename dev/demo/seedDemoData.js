@@ -56,6 +56,7 @@ export async function seedDemoData(services) {
     const { id: proposalId } = await runThunk(createProposal(profileId));
     const changes = {
       ...content,
+      profileId,
       validUntil:
         validityDays && toCalendarDate(addDays(currentDate, validityDays)),
       lineItems: content.lineItems.map(lineItem => ({
