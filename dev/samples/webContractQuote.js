@@ -4,7 +4,7 @@ const SENDER = {
   name: 'Boréal Numérique inc.',
   addressLines: ['410, rue des Érables', 'Montréal (Québec) H2X 0A0'],
   email: 'bonjour@boreal.example',
-  taxId: 'TPS 000000000 RT0001, TVQ 0000000000 TQ0001',
+  taxId: 'TPS 000000000 RT0001, TVQ\u00a00000000000 TQ0001',
   currency: 'CAD',
   defaultTaxRate: '5',
   taxName: 'TPS',

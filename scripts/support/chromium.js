@@ -11,13 +11,13 @@ const EXECUTABLE_NAMES = [
 
 /** Returns CHROMIUM_PATH, or else the first Chromium executable on the PATH. */
 function findChromiumPath() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (existsSync(CHROMIUM_PATH)) return CHROMIUM_PATH;
-    throw new Error(`No file exists at CHROMIUM_PATH=${CHROMIUM_PATH}`);
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (existsSync(configuredPath)) return configuredPath;
+    throw new Error(`No file exists at CHROMIUM_PATH=${configuredPath}`);
   }
 
-  const directories = PATH.split(path.delimiter);
+  const directories = process.env.PATH.split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap(name =>
     directories.map(directory => path.join(directory, name)),
   ).find(existsSync);

@@ -34,8 +34,8 @@ const styles = css`
     text-transform: uppercase;
   }
   header .brand {
-    margin-bottom: 2.4rem;
-    padding-bottom: 2rem;
+    margin-bottom: 2rem;
+    padding-bottom: 1.6rem;
     border-bottom: 3px double var(--brand-text);
   }
   header h1 {
@@ -43,8 +43,8 @@ const styles = css`
     font-size: 2.8rem;
   }
   header + .parties {
-    margin-top: 2.4rem;
-    padding-bottom: 2rem;
+    margin-top: 2.2rem;
+    padding-bottom: 1.8rem;
     border-bottom: 1px solid var(--divider);
   }
   .grand-total {

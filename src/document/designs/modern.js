@@ -32,12 +32,11 @@ const styles = css`
     border-radius: 8pt;
     background: var(--brand-tint);
   }
-  .totals-row,
-  .recurring-note {
-    padding-inline: 1.1rem;
+  .totals-row {
+    padding-left: 1.1rem;
   }
   .grand-total {
-    padding-block: 0.7rem;
+    padding: 0.7rem 1.1rem;
     border-radius: 6pt;
   }
   .grand-total,

@@ -53,6 +53,9 @@ export const PRICING_STYLES = css`
     flex: none;
     white-space: nowrap;
   }
+  .non-wrapping {
+    white-space: pre;
+  }
   .wrapping {
     padding-left: 0.6rem;
     white-space: pre-line;
@@ -69,8 +72,9 @@ export const PRICING_STYLES = css`
     justify-content: space-between;
     gap: 1.5rem;
     padding: calc(var(--row-padding) * 1.7) 0 0.4rem;
-    border-bottom: 1px solid var(--divider);
+    border-bottom: 1px solid;
     color: var(--brand-text);
+    font-size: 1.06rem;
     font-weight: 700;
   }
 

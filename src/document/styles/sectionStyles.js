@@ -15,7 +15,7 @@ export const SECTION_STYLES = css`
     flex: none;
     box-sizing: content-box;
     max-width: 170pt;
-    max-height: 38pt;
+    max-height: 36pt;
   }
 
   .parties {
@@ -64,7 +64,7 @@ export const SECTION_STYLES = css`
   }
   .cover-panel h1 {
     margin: 1rem 0 1.5rem;
-    font-size: 4.4rem;
+    font-size: 4.8rem;
     line-height: 1.06;
   }
   .cover-panel.has-long-title h1 {

@@ -7,29 +7,44 @@ import {
 
 // In rem. Rows are separate blocks, so they share columns only through fixed widths.
 const CHARACTER_WIDTH = 0.56;
-const COLUMN_GAP = 1.5;
+const COLUMN_GAP = 1.8;
 
 /** In characters. A long unit or tax name wraps; an amount never does. */
 const MAX_WRAPPING_CELL_LENGTH = 14;
 
+/** Beside a tax column there is no room for a discount column, so a discount goes under its price. */
+function definePriceColumns(
+  lineItems,
+  hasTaxColumn,
+  { labels, formatAmount, t },
+) {
+  const title = t('document.columns.price');
+  const formatPrice = lineItem => formatAmount(lineItem.unitPrice);
+  const formatDiscount = lineItem =>
+    hasDiscount(lineItem) ? labels.formatLineDiscount(lineItem) : '';
+
+  if (hasTaxColumn || !lineItems.some(hasDiscount)) {
+    const formatCell = lineItem =>
+      `${formatPrice(lineItem)}\n${formatDiscount(lineItem)}`.trim();
+    return [{ title, formatCell }];
+  }
+  return [
+    { title, formatCell: formatPrice },
+    { title: t('labels.discount'), formatCell: formatDiscount },
+  ];
+}
+
 function defineColumns(lineItems, context) {
-  const { proposal, labels, formatAmount, t } = context;
+  const { proposal, labels, t } = context;
+  const hasTaxColumn = hasMixedTaxRates(proposal);
   return [
     {
       title: t('document.columns.quantity'),
       formatCell: labels.formatQuantity,
       canWrap: true,
     },
-    {
-      title: t('document.columns.price'),
-      formatCell: lineItem => formatAmount(lineItem.unitPrice),
-    },
-    lineItems.some(hasDiscount) && {
-      title: t('labels.discount'),
-      formatCell: lineItem =>
-        hasDiscount(lineItem) ? labels.formatLineDiscount(lineItem) : '',
-    },
-    hasMixedTaxRates(proposal) && {
+    ...definePriceColumns(lineItems, hasTaxColumn, context),
+    hasTaxColumn && {
       title: t('labels.tax'),
       formatCell: lineItem => listLineTaxLabels(lineItem, context).join('\n'),
       canWrap: true,

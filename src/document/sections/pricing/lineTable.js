@@ -10,11 +10,11 @@ import { buildTotals } from './totals';
 const MAX_INLINE_FIGURES_WIDTH = 36;
 
 function buildCell({ width, canWrap }, text) {
-  // A wrapping cell preserves line breaks, so Prettier must add none.
+  // A cell preserves line breaks, so Prettier must add none.
   // prettier-ignore
   return canWrap
     ? html`<div class="figure wrapping" style="width:${width}rem" dir="auto">${text}</div>`
-    : html`<div class="figure" style="width:${width}rem">${text}</div>`;
+    : html`<div class="figure non-wrapping" style="width:${width}rem">${text}</div>`;
 }
 
 function buildSectionHeading({ id, title }, { totals, formatAmount }) {
