@@ -1,5 +1,6 @@
 import { createSample } from '../../dev/samples/builders';
 import { createRecurringOnlySample } from '../../dev/samples/pricingSamples';
+import { createSamplePrintJob } from '../../dev/samples/sampleDocument';
 import { createWebsiteRedesignSample } from '../../dev/samples/websiteRedesign';
 import { getDocumentText } from '../support/documentText';
 
@@ -133,6 +134,21 @@ test('lists a selected option among the counted lines', () => {
   );
   expect(text).not.toContain('not included in the total');
 });
+
+test.each([
+  [[], false],
+  [['line-4'], true],
+])(
+  'with selectedLineItemIds=%j, isChecked=%s',
+  (selectedLineItemIds, isChecked) => {
+    const { html } = createSamplePrintJob(createWebsiteRedesignSample(), {
+      selectedLineItemIds,
+    });
+
+    expect(html).toContain('class="checkbox"');
+    expect(html.includes('class="check-mark"')).toBe(isChecked);
+  },
+);
 
 test('totals recurring lines apart', () => {
   const text = getPricingText({ lineItems: [HOSTING_LINE, DESIGN_LINE] });

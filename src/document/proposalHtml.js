@@ -1,16 +1,12 @@
 import { getDesign } from './designs';
 import { createDocumentContext } from './documentContext';
 import { html } from './html';
-import { buildAcceptance } from './sections/acceptance';
 import { buildCover } from './sections/cover';
 import { buildParties } from './sections/parties';
 import { buildPaymentSchedule } from './sections/paymentSchedule';
 import { buildPricing } from './sections/pricing';
-import {
-  buildClosingTexts,
-  buildLegalFooter,
-  buildOpeningTexts,
-} from './sections/texts';
+import { buildSignOff } from './sections/signOff';
+import { buildClosingTexts, buildOpeningTexts } from './sections/texts';
 import { buildColorStyles } from './styles/colorStyles';
 import { buildPageStyles } from './styles/pageStyles';
 import { PRICING_STYLES } from './styles/pricingStyles';
@@ -46,8 +42,7 @@ export function buildProposalHtml({
     buildPricing(context),
     buildPaymentSchedule(context),
     buildClosingTexts(context),
-    buildAcceptance(context),
-    buildLegalFooter(context),
+    buildSignOff(context),
   ];
 
   return html`<!doctype html>

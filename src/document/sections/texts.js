@@ -1,6 +1,6 @@
 import { parseStructuredText } from '../../domain/structuredText';
 import { html } from '../html';
-import { buildHeadedText, buildPlainText, isShortText } from '../userText';
+import { buildHeadedText, isShortText } from '../userText';
 
 function buildTextSection(title, text) {
   if (parseStructuredText(text).length === 0) return null;
@@ -25,13 +25,4 @@ export function buildClosingTexts({ proposal, t }) {
       ${buildTextSection(t('document.paymentDetails'), paymentDetails)}
     </div>
     ${buildTextSection(t('document.notes'), notes)}`;
-}
-
-export function buildLegalFooter({ sender }) {
-  if (!sender.legalFooter) return null;
-  return html`<footer
-    class="${isShortText(sender.legalFooter) && 'unbreakable'}"
-  >
-    ${buildPlainText(sender.legalFooter)}
-  </footer>`;
 }

@@ -25,6 +25,11 @@ export function buildPageStyles(paperSize, usesCssMargins) {
     .keep-with-next {
       break-inside: avoid;
     }
+    /* WebKit splits off a last flex child that ends within a pixel of the page's end. */
+    section.unbreakable,
+    .totals-block {
+      padding-bottom: 2px;
+    }
     /* The padding claims room on the same page; the margin lets what follows use it. */
     .keep-with-next {
       --reserved-height: 5rem;
