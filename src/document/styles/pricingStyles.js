@@ -4,10 +4,10 @@ export const PRICING_STYLES = css`
   .pricing table {
     table-layout: fixed;
   }
-  /* No block can hold the heading, the table header and the first row. The
-     heading reserves room for them, and that row may not move to the next page. */
+  /* No block can hold the heading, the table header and the first row. Instead the
+     heading reserves room for a seven-line description, and that row may split. */
   .pricing > .keep-with-next {
-    --reserved-height: 13rem;
+    --reserved-height: 16rem;
   }
   .pricing .row:first-child,
   .pricing .row:first-child > :first-child {
