@@ -10,8 +10,8 @@ export default function FakeDatePicker({
   if (!isVisible) return null;
 
   function selectDate(calendarDate) {
-    onSelect(calendarDate);
     onClose();
+    onSelect(calendarDate);
   }
 
   return (
