@@ -50,8 +50,8 @@ function createPlatformProject(platform, directories) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: [
-      FAIL_ON_CONSOLE,
       '<rootDir>/__tests__/support/setUpReactNative.js',
+      FAIL_ON_CONSOLE,
     ],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
@@ -68,7 +68,6 @@ function createPlatformProject(platform, directories) {
 
 module.exports = {
   testTimeout: 180_000,
-  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('node', NODE_DIRECTORIES),
     createPlatformProject('ios', [...PLATFORM_DIRECTORIES, 'theme']),

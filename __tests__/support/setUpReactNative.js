@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -30,6 +31,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 setUpTests();
+
+// The automatic cleanup yields first, which lets a list's timer fire outside `act`.
+afterEach(() => cleanupAsync());
 
 // React Native loads components on first render, which a cold cache makes slow.
 configure({ asyncUtilTimeout: 20_000 });

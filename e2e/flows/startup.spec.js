@@ -1,0 +1,29 @@
+import { expect, test } from '../support/fixtures';
+import { failNextDatabaseOpen } from '../support/serviceFaults';
+
+test('starts on Retry after the database failed to open', async ({
+  page,
+  openApp,
+  t,
+}) => {
+  await openApp({ configureServices: failNextDatabaseOpen });
+
+  await page.getByRole('button', { name: t('common.retry') }).tap();
+
+  await expect(
+    page.getByRole('heading', { name: 'Proposals', exact: true }),
+  ).toBeVisible();
+});
+
+test('keeps the demo logo after a restart', async ({
+  openApp,
+  evaluateServices,
+}) => {
+  await openApp({ isDemo: true });
+
+  await openApp({ isDemo: true });
+
+  expect(
+    await evaluateServices(({ logoStorage }) => logoStorage.listLogos()),
+  ).toEqual(['northline.png']);
+});
