@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/metrics';
+import { useIsNarrow } from '../layout/useIsNarrow';
+import AmountText from '../text/AmountText';
+import AppText from '../text/AppText';
+import { useLineItemTexts } from './useLineItemTexts';
+
+// An amount that would leave the description less than this moves to its own line.
+const MIN_TEXT_WIDTH = 120;
+
+/** `isSelected` marks an optional line that the client chose. */
+export default function LineItemSummary({ lineItem, currency, isSelected }) {
+  const isNarrow = useIsNarrow();
+  const { calculation, discount, note, amount } = useLineItemTexts(
+    lineItem,
+    currency,
+    isSelected,
+  );
+  const isCounted = !lineItem.isOptional || isSelected;
+
+  return (
+    <View style={styles.row}>
+      <View style={[styles.texts, isNarrow && styles.fullWidth]}>
+        <AppText variant="bodyStrong">{lineItem.description}</AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {calculation}
+          {discount && ' · '}
+          {discount && (
+            <AppText variant="label" color="success">
+              {discount}
+            </AppText>
+          )}
+        </AppText>
+        {note && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {note}
+          </AppText>
+        )}
+      </View>
+      <AmountText
+        align="right"
+        color={isCounted ? 'onSurface' : 'onSurfaceVariant'}
+      >
+        {amount}
+      </AmountText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xxs,
+  },
+  texts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_TEXT_WIDTH,
+    gap: SPACING.xxs,
+  },
+  fullWidth: { flexBasis: '100%' },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { getLineTaxMode, TAX_MODES } from '../../domain/lineTaxMode';
+import { calculateLineNet } from '../../domain/totals';
+import { useLabels } from './useLabels';
+
+/** Returns the texts of a line's summary. `discount` and `note` are null when they do not apply. */
+export function useLineItemTexts(lineItem, currency, isSelected) {
+  const { t } = useTranslation();
+  const labels = useLabels();
+
+  function describeOwnTax() {
+    if (getLineTaxMode(lineItem) === TAX_MODES.NONE) return t('items.notTaxed');
+    return [lineItem.taxRate, lineItem.secondTaxRate]
+      .filter(rate => rate !== null)
+      .map(rate => labels.formatTax({ rate }))
+      .join(' + ');
+  }
+
+  function describeOption() {
+    return isSelected ? t('items.selectedOption') : t('items.notInTotal');
+  }
+
+  const unitPrice = labels.formatAmount(lineItem.unitPrice, currency);
+  const notes = [describeOwnTax(), lineItem.isOptional && describeOption()];
+  return {
+    calculation: `${labels.formatQuantity(lineItem)} × ${unitPrice}`,
+    discount:
+      Number(lineItem.discountPct) > 0
+        ? labels.formatLineDiscount(lineItem)
+        : null,
+    note: notes.filter(Boolean).join(' · ') || null,
+    amount: labels.formatAmount(
+      calculateLineNet(lineItem),
+      currency,
+      lineItem.billingPeriod,
+    ),
+  };
+}
