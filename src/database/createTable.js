@@ -83,15 +83,22 @@ export function createTable(name, columnTypes) {
     }
   }
 
-  /** A row that conflicts on `keyColumns` keeps its id and takes the other values where `condition` holds. */
+  /**
+   * A row that conflicts on `keyColumns` keeps its id and takes the other values
+   * where `condition` holds. In `coalescedColumns`, null keeps the stored value.
+   */
   function upsertRecords(
     transaction,
     records,
-    { keyColumns = ['id'], condition = 'TRUE' } = {},
+    { keyColumns = ['id'], coalescedColumns = [], condition = 'TRUE' } = {},
   ) {
     const assignments = columnNames
       .filter(columnName => columnName !== 'id')
-      .map(columnName => `${columnName} = excluded.${columnName}`);
+      .map(columnName =>
+        coalescedColumns.includes(columnName)
+          ? `${columnName} = coalesce(excluded.${columnName}, ${columnName})`
+          : `${columnName} = excluded.${columnName}`,
+      );
     return insertRecords(
       transaction,
       records,

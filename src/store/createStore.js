@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { createDatabase } from '../database/database';
 import { draftReducer } from './slices/draftSlice';
 import { historyReducer } from './slices/historySlice';
+import { libraryReducer } from './slices/librarySlice';
 import { profilesReducer } from './slices/profilesSlice';
 import { proposalsReducer } from './slices/proposalsSlice';
 import { settingsReducer } from './slices/settingsSlice';
@@ -15,6 +16,7 @@ export function createStore(services) {
     reducer: {
       draft: draftReducer,
       history: historyReducer,
+      library: libraryReducer,
       profiles: profilesReducer,
       proposals: proposalsReducer,
       settings: settingsReducer,

@@ -150,6 +150,7 @@ CREATE TABLE savedClient (
   clientTaxId TEXT,
   lastUsedAt TEXT NOT NULL
 ) STRICT;
+CREATE INDEX savedClientByUse ON savedClient (lastUsedAt DESC);
 
 CREATE TABLE savedLineItem (
   id TEXT PRIMARY KEY,
@@ -164,6 +165,7 @@ CREATE TABLE savedLineItem (
   lastUsedAt TEXT NOT NULL,
   UNIQUE (matchKey, currency, pricesIncludeTax)
 ) STRICT;
+CREATE INDEX savedLineItemByUse ON savedLineItem (lastUsedAt DESC);
 
 CREATE TABLE template (
   id TEXT PRIMARY KEY,
