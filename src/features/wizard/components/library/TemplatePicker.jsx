@@ -1,0 +1,68 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Notice from '../../../../components/feedback/Notice';
+import ListGroup from '../../../../components/layout/ListGroup';
+import ListRow from '../../../../components/layout/ListRow';
+import { useLibraryList } from '../../../../hooks/useLibraryList';
+import TemplateOption from './TemplateOption';
+import TemplateSheet from './TemplateSheet';
+
+const RECENT_TEMPLATE_COUNT = 3;
+
+/** Returns the newest saved templates, the selected one, and null for none. With no template, there is no choice to show. */
+function listOptions(savedTemplates, selectedTemplate) {
+  const templates = savedTemplates.slice(0, RECENT_TEMPLATE_COUNT);
+  if (
+    selectedTemplate &&
+    !templates.some(({ id }) => id === selectedTemplate.id)
+  )
+    templates.push(selectedTemplate);
+  return templates.length > 0 ? [null, ...templates] : [];
+}
+
+export default function TemplatePicker({
+  selectedTemplate,
+  isInitiallyOpen = false,
+  onSelect,
+}) {
+  const { t } = useTranslation();
+  const { records, hasFailed, retryLoading } = useLibraryList('templates');
+  const [isSheetOpen, setIsSheetOpen] = useState(isInitiallyOpen);
+
+  return (
+    <>
+      <ListGroup title={t('templates.picker.title')}>
+        {listOptions(records, selectedTemplate).map(template => (
+          <TemplateOption
+            key={template?.id ?? 'none'}
+            template={template}
+            selectedTemplate={selectedTemplate}
+            onSelect={onSelect}
+          />
+        ))}
+        <ListRow
+          icon={LayoutGrid}
+          title={t('templates.picker.browse')}
+          subtitle={t('templates.picker.browseHint')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListGroup>
+      {hasFailed && (
+        <Notice
+          tone="error"
+          message={t('templates.picker.loadFailed')}
+          action={{ label: t('common.retry'), onPress: retryLoading }}
+        />
+      )}
+      {isSheetOpen && (
+        <TemplateSheet
+          savedTemplates={records}
+          selectedTemplate={selectedTemplate}
+          onSelect={onSelect}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
