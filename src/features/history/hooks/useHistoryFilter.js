@@ -1,0 +1,31 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { groupBy } from '../../../domain/objects';
+import { createProposalSearch } from '../../../domain/search';
+
+/** Holds the search text and the status filter, where a `status` of null means all. */
+export function useHistoryFilter(summaries) {
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState(null);
+  const deferredQuery = useDeferredValue(query);
+
+  const searchProposals = useMemo(
+    () => createProposalSearch(summaries),
+    [summaries],
+  );
+  const matches = useMemo(
+    () => searchProposals(deferredQuery),
+    [searchProposals, deferredQuery],
+  );
+  const matchesByStatus = useMemo(
+    () => groupBy(matches, summary => summary.status).set(null, matches),
+    [matches],
+  );
+
+  return {
+    query,
+    setQuery,
+    status,
+    setStatus,
+    getMatches: matchStatus => matchesByStatus.get(matchStatus) ?? [],
+  };
+}
