@@ -1,13 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { STATUS } from '../../domain/status';
 import Badge from '../feedback/Badge';
-
-const STATUS_TONES = {
-  [STATUS.DRAFT]: 'neutral',
-  [STATUS.SENT]: 'info',
-  [STATUS.ACCEPTED]: 'success',
-  [STATUS.DECLINED]: 'error',
-};
+import { STATUS_TONES } from './statusTones';
 
 export default function StatusChip({ status, style }) {
   const { t } = useTranslation();
