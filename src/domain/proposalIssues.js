@@ -1,3 +1,4 @@
+import { MAX_TEXT_LENGTHS } from './limits';
 import { WIZARD_STEPS } from './proposal';
 import {
   clientStepSchema,
@@ -43,13 +44,21 @@ function findItemIssues(proposal) {
     : [];
 }
 
+function findInstallmentError(installments) {
+  const maxLength = MAX_TEXT_LENGTHS.singleLine;
+  for (const { label, percent } of installments) {
+    if (label.trim() === '' || percent === '0') return { code: 'required' };
+    if (label.trim().length > maxLength) return { code: 'tooLong', maxLength };
+  }
+  const isSumValid =
+    installments.length === 0 || sumInstallmentPercents(installments) === '100';
+  return isSumValid ? null : { code: 'invalidPercentSum' };
+}
+
 function findInstallmentIssues(proposal) {
-  const percentSum = sumInstallmentPercents(proposal.installments);
-  const isValid =
-    proposal.installments.length === 0 ||
-    percentSum === '100' ||
-    isRecurringOnly(calculateTotals(proposal));
-  return isValid ? [] : [{ field: 'installments', code: 'invalidPercentSum' }];
+  const error = findInstallmentError(proposal.installments);
+  if (!error || isRecurringOnly(calculateTotals(proposal))) return [];
+  return [{ field: 'installments', ...error }];
 }
 
 const ISSUE_FINDERS = {
