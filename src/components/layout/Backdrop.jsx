@@ -1,25 +1,16 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { TRANSITION_DURATION_MS } from '../../theme/metrics';
+import { useAndroidBack } from './useAndroidBack';
 
 /** Dims what is under an overlay, and calls `onDismiss` on a tap or on Android's Back. */
 export default function Backdrop({ onDismiss, children }) {
   const styles = useStyles();
-  const handleBackPress = useEffectEvent(() => {
+  useAndroidBack(() => {
     onDismiss();
     return true;
   });
-
-  // The newest listener runs first, so subscribing once keeps the overlays' order.
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   return (
     <Animated.View
