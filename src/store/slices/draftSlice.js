@@ -1,8 +1,43 @@
 import { createSelector, createSlice, original } from '@reduxjs/toolkit';
-import { PRICING_FIELDS } from '../../domain/proposal';
+import {
+  CONTENT_DEFAULTS,
+  PRICING_FIELDS,
+  WIZARD_STEPS,
+} from '../../domain/proposal';
+import { findStepIssues } from '../../domain/proposalIssues';
+import { STATUS } from '../../domain/status';
 import { calculateTotals } from '../../domain/totals';
 import { createThunk } from '../createThunk';
-import { updateProposal } from './proposalsSlice';
+import { selectProfiles } from './profilesSlice';
+import {
+  changeProposalStatus,
+  loadProposal,
+  updateDocumentOptions,
+  updateProposal,
+} from './proposalsSlice';
+
+/** What the wizard edits until step 1 is completed. It has no row and no number. */
+const NEW_DRAFT = {
+  ...CONTENT_DEFAULTS,
+  id: null,
+  number: null,
+  status: STATUS.DRAFT,
+  wizardStep: WIZARD_STEPS.SENDER,
+};
+
+/** Opens `proposalId` at `step`, or else at its `wizardStep`. Without an id it opens a new draft. */
+export const loadDraft = createThunk(
+  'draft/load',
+  async ({ proposalId, step }, { dispatch, getState }) => {
+    const [defaultProfile] = selectProfiles(getState());
+    const proposal = proposalId
+      ? await dispatch(loadProposal(proposalId)).unwrap()
+      : { ...NEW_DRAFT, profileId: defaultProfile?.id ?? null };
+    dispatch(
+      openDraft({ ...proposal, wizardStep: step ?? proposal.wizardStep }),
+    );
+  },
+);
 
 /** Stores the unsaved changes, if there are any. After a failure they stay unsaved for the next call. */
 export const saveDraft = createThunk(
@@ -18,9 +53,10 @@ export const saveDraft = createThunk(
 );
 
 const initialState = {
-  proposal: null,
+  proposal: NEW_DRAFT,
   unsavedChanges: {},
   hasSaveFailed: false,
+  wasMarkedSent: false,
 };
 
 /** The wizard's working copy of one proposal, which runs ahead of the database. */
@@ -32,36 +68,53 @@ const draftSlice = createSlice({
       ...initialState,
       proposal,
     }),
-    /** Takes changed content fields or `wizardStep`. */
+    /** Takes changed content fields. */
     changeDraft(state, { payload: changes }) {
       Object.assign(state.proposal, changes);
-      Object.assign(state.unsavedChanges, changes);
+      if (state.proposal.id) Object.assign(state.unsavedChanges, changes);
+    },
+    /** Only a Draft stores its step, so paging through a sent proposal writes nothing. */
+    changeStep(state, { payload: step }) {
+      state.proposal.wizardStep = step;
+      if (state.proposal.status === STATUS.DRAFT)
+        state.unsavedChanges.wizardStep = step;
     },
   },
   extraReducers: builder => {
     builder
       .addCase(updateProposal.fulfilled, (state, { payload, meta }) => {
-        if (payload.id !== state.proposal?.id) return;
+        if (payload.id !== state.proposal.id) return;
         // A field that changed again during the save stays unsaved.
-        const { unsavedChanges } = original(state);
+        const { proposal } = original(state);
         for (const [field, savedValue] of Object.entries(meta.arg.changes)) {
-          if (unsavedChanges[field] === savedValue)
+          if (proposal[field] === savedValue)
             delete state.unsavedChanges[field];
+          else state.unsavedChanges[field] = proposal[field];
         }
         state.proposal.status = payload.status;
         state.hasSaveFailed = false;
       })
       .addCase(saveDraft.rejected, state => {
-        state.hasSaveFailed = true;
+        state.hasSaveFailed = Object.keys(state.unsavedChanges).length > 0;
+      })
+      // The preview, opened over the wizard, changes the options and the status.
+      .addCase(updateDocumentOptions.fulfilled, (state, { payload }) => {
+        if (payload.id !== state.proposal.id) return;
+        state.proposal.documentOptions = payload.documentOptions;
+      })
+      .addCase(changeProposalStatus.fulfilled, (state, { payload }) => {
+        if (payload.id !== state.proposal.id) return;
+        state.wasMarkedSent = payload.status === STATUS.SENT;
       });
   },
 });
 
 export const draftReducer = draftSlice.reducer;
-export const { openDraft, changeDraft } = draftSlice.actions;
+export const { openDraft, changeDraft, changeStep } = draftSlice.actions;
 
 export const selectDraft = state => state.draft.proposal;
 export const selectHasSaveFailed = state => state.draft.hasSaveFailed;
+export const selectWasMarkedSent = state => state.draft.wasMarkedSent;
 
 export function selectHasUnsavedChanges(state) {
   return Object.keys(state.draft.unsavedChanges).length > 0;
@@ -78,4 +131,18 @@ export const selectDraftPricing = createSelector(
 
 export const selectDraftTotals = createSelector([selectDraftPricing], pricing =>
   calculateTotals(pricing),
+);
+
+// Memoized on the pricing alone, so typing text never reads the line items.
+const selectItemIssues = createSelector([selectDraftPricing], pricing =>
+  findStepIssues(pricing, WIZARD_STEPS.ITEMS),
+);
+
+/** The first issue in step order, or null when the draft can be exported. */
+export const selectFirstDraftIssue = createSelector(
+  [selectDraft, selectItemIssues],
+  (proposal, itemIssues) =>
+    Object.values(WIZARD_STEPS).flatMap(step =>
+      step === WIZARD_STEPS.ITEMS ? itemIssues : findStepIssues(proposal, step),
+    )[0] ?? null,
 );
