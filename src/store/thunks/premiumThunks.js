@@ -1,23 +1,34 @@
 import { createThunk } from '../createThunk';
 import { saveSettings } from '../slices/settingsSlice';
 
-async function cachePremiumStatus(
-  { isPremium },
-  { dispatch, extra: { getCurrentDate } },
-) {
-  const premiumCheckedAt = getCurrentDate().toISOString();
-  await dispatch(
-    saveSettings({ cachedIsPremium: isPremium, premiumCheckedAt }),
-  ).unwrap();
+/**
+ * Returns a thunk that caches and returns the result of
+ * `requestStatus(billing, argument)`. A rejection leaves the cache as it is.
+ */
+function createBillingThunk(type, requestStatus) {
+  return createThunk(type, async (argument, { dispatch, extra: services }) => {
+    const status = await requestStatus(services.billing, argument);
+    await dispatch(
+      saveSettings({
+        cachedIsPremium: status.isPremium,
+        premiumCheckedAt: services.getCurrentDate().toISOString(),
+      }),
+    ).unwrap();
+    return status;
+  });
 }
 
-/** A rejection leaves the cached status as it is. */
-export const refreshPremiumStatus = createThunk(
+export const refreshPremiumStatus = createBillingThunk(
   'premium/refreshStatus',
-  async (_argument, thunkApi) => {
-    await cachePremiumStatus(
-      await thunkApi.extra.billing.getStatus(),
-      thunkApi,
-    );
-  },
+  billing => billing.getStatus(),
+);
+
+/** Takes a package id and returns `{ isPremium, isPending }`. Neither is true after a cancellation. */
+export const purchasePremium = createBillingThunk(
+  'premium/purchase',
+  (billing, packageId) => billing.purchase(packageId),
+);
+
+export const restorePremium = createBillingThunk('premium/restore', billing =>
+  billing.restore(),
 );
