@@ -1,0 +1,45 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import LogoImage from '../../../../components/proposal/LogoImage';
+import AppText from '../../../../components/text/AppText';
+import { useServices } from '../../../../contexts/ServicesContext';
+import { SPACING } from '../../../../theme/metrics';
+import DetailCard from './DetailCard';
+
+export default function SenderCard({ sender }) {
+  const { t } = useTranslation();
+  const { logoStorage } = useServices();
+  const { name, logoUri, addressLines, email, phone, website, taxId } = sender;
+  const contactText = [
+    ...addressLines,
+    email,
+    phone,
+    website,
+    taxId && `${t('document.taxId')} ${taxId}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+  return (
+    <DetailCard icon={Building2} title={t('document.preparedBy')}>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <AppText variant="bodyMedium">{name}</AppText>
+          {Boolean(contactText) && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {contactText}
+            </AppText>
+          )}
+        </View>
+        {Boolean(logoUri) && (
+          <LogoImage uri={logoStorage.getLogoUri(logoUri)} name={name} />
+        )}
+      </View>
+    </DetailCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  texts: { flex: 1, gap: SPACING.xxs },
+});

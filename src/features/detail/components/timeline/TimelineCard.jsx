@@ -1,0 +1,45 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Notice from '../../../../components/feedback/Notice';
+import Divider from '../../../../components/layout/Divider';
+import { useFormatter } from '../../../../contexts/FormatterContext';
+import { toCalendarDate } from '../../../../domain/dates';
+import DetailCard from '../content/DetailCard';
+import TimelineEvent from './TimelineEvent';
+import TimelineRow from './TimelineRow';
+
+export default function TimelineCard({ proposal, events, error, onRetry }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  return (
+    <DetailCard icon={Clock} title={t('detail.timeline.title')}>
+      <Divider />
+      <View>
+        <TimelineRow
+          icon={Plus}
+          tone="neutral"
+          title={t('detail.created')}
+          subtitle={formatDate(toCalendarDate(proposal.createdAt))}
+          isLast={events.length === 0}
+        />
+        {events.map((event, index) => (
+          <TimelineEvent
+            key={event.id}
+            event={event}
+            proposalId={proposal.id}
+            isLast={index === events.length - 1}
+          />
+        ))}
+      </View>
+      {error && (
+        <Notice
+          tone="error"
+          message={t('detail.timeline.loadFailed')}
+          action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+      )}
+    </DetailCard>
+  );
+}

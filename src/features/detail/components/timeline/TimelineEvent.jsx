@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import Signature from 'lucide-react-native/icons/signature';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { STATUS_TONES } from '../../../../components/proposal/statusTones';
+import { useLabels } from '../../../../components/proposal/useLabels';
+import AppText from '../../../../components/text/AppText';
+import { ROUTES } from '../../../../constants/routeNames';
+import { useFormatter } from '../../../../contexts/FormatterContext';
+import { toCalendarDate } from '../../../../domain/dates';
+import { STATUS } from '../../../../domain/status';
+import { SPACING } from '../../../../theme/metrics';
+import { STATUS_ICONS } from '../../utils/statusIcons';
+import ShareSignedCopyButton from '../ShareSignedCopyButton';
+import TimelineRow from './TimelineRow';
+
+/** One event of `buildTimeline`. A sending or a signature opens as a PDF. */
+export default function TimelineEvent({ event, proposalId, isLast }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const labels = useLabels();
+  const { formatDate } = useFormatter();
+  const { id, status, revisionNumber, signerName, correctedAt } = event;
+
+  const formatTimestamp = timestamp => formatDate(toCalendarDate(timestamp));
+  const openPreview = source =>
+    navigation.navigate(ROUTES.PDF_PREVIEW, { proposalId, ...source });
+
+  const total = labels.formatDisplayTotals(event.displayTotals, event.currency);
+  const rowProps = {
+    icon: signerName ? Signature : STATUS_ICONS[status],
+    tone: correctedAt ? 'neutral' : STATUS_TONES[status],
+    subtitle: `${formatTimestamp(event.timestamp)} · ${total}`,
+    isLast,
+  };
+
+  if (status === STATUS.SENT) {
+    return (
+      <TimelineRow
+        title={t('detail.timeline.sent', { revisionNumber })}
+        onPress={() => openPreview({ revisionId: id })}
+        {...rowProps}
+      />
+    );
+  }
+  if (!signerName) {
+    return (
+      <TimelineRow title={t(`detail.statusChanged.${status}`)} {...rowProps} />
+    );
+  }
+  return (
+    <TimelineRow
+      title={t('detail.timeline.signed', { signerName })}
+      onPress={() => openPreview({ decisionId: id })}
+      {...rowProps}
+    >
+      {Boolean(correctedAt) && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('detail.timeline.corrected', {
+            date: formatTimestamp(correctedAt),
+          })}
+        </AppText>
+      )}
+      <ShareSignedCopyButton
+        variant="text"
+        decisionId={id}
+        style={styles.button}
+      />
+    </TimelineRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    marginLeft: -SPACING.sm,
+  },
+});

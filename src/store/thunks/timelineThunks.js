@@ -1,0 +1,26 @@
+import { listDecisions } from '../../database/repositories/decisionRepository';
+import {
+  getLatestRevisionId,
+  getRevision,
+  listRevisions,
+} from '../../database/repositories/revisionRepository';
+import { buildTimeline } from '../../domain/timeline';
+import { createTransactionThunk } from '../createThunk';
+
+export const loadTimeline = createTransactionThunk(
+  'timeline/load',
+  async (transaction, proposalId) =>
+    buildTimeline(
+      await listRevisions(transaction, proposalId),
+      await listDecisions(transaction, proposalId),
+    ),
+);
+
+export const loadLatestRevision = createTransactionThunk(
+  'timeline/loadLatestRevision',
+  async (transaction, proposalId) =>
+    getRevision(
+      transaction,
+      await getLatestRevisionId(transaction, proposalId),
+    ),
+);
