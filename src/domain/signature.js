@@ -17,3 +17,12 @@ export function buildSignaturePath(strokes) {
       .join('')
   );
 }
+
+/** Converts a position on a pad of `padWidth` to the nearest point inside the view box. */
+export function toSignaturePoint({ x, y }, padWidth) {
+  'worklet';
+  const { width, height } = SIGNATURE_VIEW_BOX;
+  const convertCoordinate = (coordinate, maximum) =>
+    Math.min(Math.max(Math.round((coordinate * width) / padWidth), 0), maximum);
+  return [convertCoordinate(x, width), convertCoordinate(y, height)];
+}

@@ -1,12 +1,9 @@
-import { useMemo, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { FormatterContext } from '../../../contexts/FormatterContext';
+import LocaleProvider from '../../../components/text/LocaleProvider';
 import { useServices } from '../../../contexts/ServicesContext';
-import { createFormatter } from '../../../domain/formatter';
 import { getFormatLocale, resolveLanguage } from '../../../domain/languages';
 import { useAppStateChange } from '../../../hooks/useAppStateChange';
-import { i18n } from '../../../i18n';
 import { selectSettings } from '../../../store/slices/settingsSlice';
 import ThemeProvider from '../../../theme/ThemeProvider';
 
@@ -19,26 +16,14 @@ export default function PreferencesProvider({ children }) {
   useAppStateChange('active', () => setDeviceLocale(getDeviceLocale()));
 
   const language = resolveLanguage(settings.language, deviceLocale);
-  const translator = useMemo(
-    () => i18n.cloneInstance({ lng: language }),
-    [language],
-  );
-
-  const locale = getFormatLocale(language, deviceLocale);
-  const { dateFormat } = settings;
-  const { decimalSeparator } = deviceLocale;
-  const formatter = useMemo(
-    () => createFormatter({ locale, dateFormat, decimalSeparator }),
-    [locale, dateFormat, decimalSeparator],
-  );
-
   return (
-    <I18nextProvider i18n={translator}>
-      <FormatterContext value={formatter}>
-        <ThemeProvider appearance={settings.appearance}>
-          {children}
-        </ThemeProvider>
-      </FormatterContext>
-    </I18nextProvider>
+    <LocaleProvider
+      language={language}
+      locale={getFormatLocale(language, deviceLocale)}
+      dateFormat={settings.dateFormat}
+      decimalSeparator={deviceLocale.decimalSeparator}
+    >
+      <ThemeProvider appearance={settings.appearance}>{children}</ThemeProvider>
+    </LocaleProvider>
   );
 }
