@@ -109,3 +109,6 @@ export const selectSummaries = createSelector(
 );
 
 export const selectHasAllSummaries = state => state.history.nextCursor === null;
+
+/** Its identity changes with every write to a proposal, and with a restore. */
+export const selectHistoryChanges = state => state.history.changesById;
