@@ -2,8 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_TWO_COLUMN_WIDTH = 280;
 
-/** True when the window, at the system's text size, has no room for two columns of text. */
-export function useIsNarrow() {
+/** True when the window, at the system's text size, is under `minWidth`: by default, what two columns of text need. */
+export function useIsNarrow(minWidth = MIN_TWO_COLUMN_WIDTH) {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  return width / fontScale < minWidth;
 }
