@@ -8,12 +8,14 @@ import Sheet from './Sheet';
 /**
  * `form` is the result of `useForm`. Submitting does not close the sheet, so
  * that a failed save keeps the input: `onSubmit` closes it on success.
+ * With `closesIfUnchanged`, submitting an untouched form closes it without validation.
  */
 export default function FormSheet({
   form,
   submitLabel,
   secondaryButton,
   summary,
+  closesIfUnchanged,
   onSubmit,
   onClose,
   ...sheetProps
@@ -28,6 +30,11 @@ export default function FormSheet({
     onClose();
   }
 
+  function submitForm() {
+    if (closesIfUnchanged && !isDirty) return onClose();
+    return form.handleSubmit(values => onSubmit(values))();
+  }
+
   const footer = (
     <>
       {summary}
@@ -36,7 +43,7 @@ export default function FormSheet({
         <Button
           label={submitLabel ?? t('common.save')}
           isLoading={isSubmitting}
-          onPress={() => form.handleSubmit(values => onSubmit(values))()}
+          onPress={submitForm}
         />
       </ButtonRow>
     </>
