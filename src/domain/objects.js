@@ -21,3 +21,11 @@ export function groupBy(values, getKey) {
 export function sumBy(values, getNumber) {
   return values.reduce((sum, value) => sum + getNumber(value), 0);
 }
+
+/** Returns a copy of `values` with the element at `fromIndex` moved to `toIndex`. */
+export function moveElement(values, fromIndex, toIndex) {
+  const movedValues = [...values];
+  const [element] = movedValues.splice(fromIndex, 1);
+  movedValues.splice(toIndex, 0, element);
+  return movedValues;
+}

@@ -1,0 +1,44 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { buildItemRows } from '../../domain/itemRows';
+import { listUnpricedLineItems } from '../../domain/lineItems';
+import { isRecurringOnly } from '../../domain/totals';
+import {
+  selectDraft,
+  selectDraftPricing,
+  selectDraftTotals,
+} from '../slices/draftSlice';
+
+const selectLineItems = state => selectDraft(state).lineItems;
+
+const selectLineItemsById = createSelector(
+  [selectLineItems],
+  lineItems => new Map(lineItems.map(lineItem => [lineItem.id, lineItem])),
+);
+
+export const selectDraftCurrency = state => selectDraft(state).currency;
+export const selectSections = state => selectDraft(state).sections;
+export const selectLineItemCount = state => selectLineItems(state).length;
+export const selectIsRecurringOnly = state =>
+  isRecurringOnly(selectDraftTotals(state));
+
+export const selectItemRows = createSelector(
+  [selectDraftPricing],
+  buildItemRows,
+);
+
+export const selectUnpricedLineItems = createSelector(
+  [selectLineItems],
+  listUnpricedLineItems,
+);
+
+export function selectLineItem(state, lineItemId) {
+  return selectLineItemsById(state).get(lineItemId);
+}
+
+export function selectSection(state, sectionId) {
+  return selectSections(state).find(({ id }) => id === sectionId);
+}
+
+export function selectSectionSubtotal(state, sectionId) {
+  return selectDraftTotals(state).sectionSubtotals[sectionId];
+}
