@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import File from 'lucide-react-native/icons/file';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../../components/layout/ListRow';
-import TemplateRow from '../../../../components/proposal/TemplateRow';
+import TemplateRow from '../../../../components/library/TemplateRow';
 import Icon from '../../../../components/text/Icon';
 
 /** A `template` of null is the option to use none. */

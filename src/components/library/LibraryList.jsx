@@ -1,0 +1,67 @@
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import List from 'lucide-react-native/icons/list';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../feedback/EmptyState';
+import ErrorState from '../feedback/ErrorState';
+import LoadingState from '../feedback/LoadingState';
+import Notice from '../feedback/Notice';
+import SearchField from '../forms/SearchField';
+import ScrollBody from '../layout/ScrollBody';
+import CardList from './CardList';
+import { useLibrarySearch } from './useLibrarySearch';
+
+const ICONS = { clients: Users, lineItems: List, templates: LayoutTemplate };
+
+/** One library list with its search and its loading, empty and error states. `list` is the result of `useLibraryList`. */
+export default function LibraryList({ listName, list, ...cardListProps }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matches = useLibrarySearch(listName, list.records, query);
+
+  if (list.hasFailed) {
+    return (
+      <ScrollBody>
+        <ErrorState
+          title={t('library.loadFailed.title')}
+          message={t('library.loadFailed.message')}
+          onRetry={list.retryLoading}
+        />
+      </ScrollBody>
+    );
+  }
+  if (list.records.length === 0) {
+    return list.isComplete ? (
+      <ScrollBody>
+        <EmptyState
+          icon={ICONS[listName]}
+          title={t(`library.${listName}.emptyTitle`)}
+          message={t(`library.${listName}.emptyMessage`)}
+        />
+      </ScrollBody>
+    ) : (
+      <LoadingState />
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        placeholder={t(`library.${listName}.search`)}
+        value={query}
+        onChangeText={setQuery}
+      />
+      {matches.length > 0 && (
+        <CardList
+          title={t(`library.${listName}.count`, { count: matches.length })}
+          records={matches}
+          {...cardListProps}
+        />
+      )}
+      {matches.length === 0 && list.isComplete && (
+        <Notice tone="neutral" message={t('common.noMatches')} />
+      )}
+    </>
+  );
+}

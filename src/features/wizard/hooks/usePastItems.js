@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useLabels } from '../../../components/proposal/useLabels';
+import { listDistinctItems, toItemSuggestion } from '../../../domain/library';
+import { useLibraryList } from '../../../hooks/useLibraryList';
+
+/** Returns the saved items as a proposal in `currency` and this tax mode may use them. */
+export function usePastItems(currency, pricesIncludeTax) {
+  const labels = useLabels();
+  const list = useLibraryList('lineItems');
+  const records = useMemo(
+    () => listDistinctItems(list.records, { currency, pricesIncludeTax }),
+    [list.records, currency, pricesIncludeTax],
+  );
+
+  function toSuggestion(record) {
+    return toItemSuggestion(record, { currency, pricesIncludeTax });
+  }
+
+  function getRowProps(record) {
+    const { description, unit, unitPrice, billingPeriod } =
+      toSuggestion(record);
+    return {
+      title: description,
+      subtitle: unit,
+      value:
+        unitPrice && labels.formatAmount(unitPrice, currency, billingPeriod),
+    };
+  }
+
+  return { list: { ...list, records }, toSuggestion, getRowProps };
+}
