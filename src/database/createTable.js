@@ -138,6 +138,7 @@ export function createTable(name, columnTypes) {
 
   return {
     name,
+    columnNames,
     selectRecords,
     getRecord,
     countRecords,
