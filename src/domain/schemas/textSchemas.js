@@ -4,7 +4,8 @@ import { MAX_TEXT_LENGTHS } from '../limits';
 // Every schema's error message is `{ code, ...values }`, which a field shows
 // as the translation of `validation.<code>`.
 
-const EMAIL_PATTERN = /^[^\s@,;:<>()]+@[^\s@,;:<>().]+(\.[^\s@,;:<>().]+)+$/;
+export const EMAIL_PATTERN =
+  /^[^\s@,;:<>()]+@[^\s@,;:<>().]+(\.[^\s@,;:<>().]+)+$/;
 
 export function createRequiredTextSchema(
   maxLength = MAX_TEXT_LENGTHS.singleLine,
