@@ -3,6 +3,7 @@ import List from 'lucide-react-native/icons/list';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import EmptyState from '../feedback/EmptyState';
 import ErrorState from '../feedback/ErrorState';
 import LoadingState from '../feedback/LoadingState';
@@ -22,7 +23,7 @@ export default function LibraryList({ listName, list, ...cardListProps }) {
 
   if (list.hasFailed) {
     return (
-      <ScrollBody>
+      <ScrollBody contentContainerStyle={styles.state}>
         <ErrorState
           title={t('library.loadFailed.title')}
           message={t('library.loadFailed.message')}
@@ -33,7 +34,7 @@ export default function LibraryList({ listName, list, ...cardListProps }) {
   }
   if (list.records.length === 0) {
     return list.isComplete ? (
-      <ScrollBody>
+      <ScrollBody contentContainerStyle={styles.state}>
         <EmptyState
           icon={ICONS[listName]}
           title={t(`library.${listName}.emptyTitle`)}
@@ -65,3 +66,7 @@ export default function LibraryList({ listName, list, ...cardListProps }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  state: { paddingHorizontal: 0 },
+});
