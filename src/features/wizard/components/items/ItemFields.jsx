@@ -1,0 +1,81 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import DecimalField from '../../../../components/forms/DecimalField';
+import FieldRow from '../../../../components/forms/FieldRow';
+import TextField from '../../../../components/forms/TextField';
+import { useFormatter } from '../../../../contexts/FormatterContext';
+import { formatDecimalInput } from '../../../../domain/decimalInput';
+import { selectDraftCurrency } from '../../../../store/selectors/itemSelectors';
+import DescriptionSuggestions from './DescriptionSuggestions';
+import ItemOptions from './ItemOptions';
+
+/** The fields of a `useItemForm(lineItem)` form. `priceInputProps` go to the unit price field. */
+export default function ItemFields({ lineItem, priceInputProps }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const currency = useSelector(selectDraftCurrency);
+  const descriptionRef = useRef(null);
+  const quantityRef = useRef(null);
+  const unitPriceRef = useRef(null);
+  const [search, setSearch] = useState(null);
+  const clearSearch = () => setSearch(null);
+  const moneyInputFormat = formatter.getMoneyInputFormat(currency);
+
+  // The fields stay mounted from one line to the next, so that the keyboard stays open.
+  useEffect(() => {
+    if (lineItem.description === '') descriptionRef.current.focus();
+    else if (lineItem.unitPrice === 0) unitPriceRef.current.focus();
+  }, [lineItem]);
+
+  return (
+    <>
+      <TextField
+        ref={descriptionRef}
+        name="description"
+        label={t('items.fields.description')}
+        onChangeText={query => setSearch({ lineItemId: lineItem.id, query })}
+      />
+      <DescriptionSuggestions
+        query={search?.lineItemId === lineItem.id ? search.query : ''}
+        onFilled={() => quantityRef.current.focus()}
+      />
+      <FieldRow>
+        <DecimalField
+          ref={quantityRef}
+          name="quantity"
+          label={t('items.fields.quantity')}
+          inputFormat={formatter.quantityInputFormat}
+          onFocus={clearSearch}
+        />
+        <TextField
+          name="unit"
+          label={t('items.fields.unit')}
+          autoCapitalize="none"
+          onFocus={clearSearch}
+        />
+      </FieldRow>
+      <FieldRow>
+        <DecimalField
+          ref={unitPriceRef}
+          name="unitPrice"
+          label={t('items.fields.unitPrice')}
+          placeholder={formatDecimalInput('0', moneyInputFormat)}
+          prefix={formatter.getCurrencySymbol(currency)}
+          inputFormat={moneyInputFormat}
+          onFocus={clearSearch}
+          {...priceInputProps}
+        />
+        <DecimalField
+          isLast
+          name="discountPct"
+          label={t('labels.discount')}
+          suffix="%"
+          inputFormat={formatter.percentInputFormat}
+          onFocus={clearSearch}
+        />
+      </FieldRow>
+      <ItemOptions key={lineItem.id} lineItem={lineItem} />
+    </>
+  );
+}

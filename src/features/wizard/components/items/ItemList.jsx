@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import ReorderableList from 'react-native-reorderable-list';
+import { ROW_TYPES } from '../../../../domain/itemRows';
+import { SPACING } from '../../../../theme/metrics';
+import { useItemReorder } from '../../hooks/useItemReorder';
+import { useScrollOnAppend } from '../../hooks/useScrollOnAppend';
+import DiscountRow from './DiscountRow';
+import ItemsHeader from './ItemsHeader';
+import LineItemRow from './LineItemRow';
+import SectionRow from './SectionRow';
+
+// The library's default makes the dragged row translucent.
+const DRAG_ANIMATIONS = { opacity: 1 };
+
+/** `rows` is the result of `buildItemRows`. */
+function ItemList({ rows, onAddItem, onOpenSheet }) {
+  const { panGesture, notifyDragChange, moveRow } = useItemReorder(rows.length);
+  const scrollProps = useScrollOnAppend(rows);
+
+  function renderRow({ item: row, index }) {
+    if (row.type === ROW_TYPES.SECTION) {
+      return (
+        <SectionRow
+          sectionId={row.id}
+          isEmpty={row.isEmpty}
+          onAddItem={onAddItem}
+          onOpenSheet={onOpenSheet}
+        />
+      );
+    }
+    return (
+      <LineItemRow
+        lineItemId={row.id}
+        rowIndex={index}
+        isFirst={row.isFirst}
+        isLast={row.isLast}
+        onMove={moveRow}
+        onOpenSheet={onOpenSheet}
+      />
+    );
+  }
+
+  return (
+    <ReorderableList
+      data={rows}
+      keyExtractor={row => row.id}
+      renderItem={renderRow}
+      ListHeaderComponent={<ItemsHeader onOpenSheet={onOpenSheet} />}
+      ListHeaderComponentStyle={
+        rows[0].type === ROW_TYPES.LINE_ITEM && styles.headerAboveCard
+      }
+      ListFooterComponent={<DiscountRow onOpenSheet={onOpenSheet} />}
+      cellAnimations={DRAG_ANIMATIONS}
+      panGesture={panGesture}
+      shouldUpdateActiveItem
+      onDragStart={notifyDragChange}
+      onIndexChange={notifyDragChange}
+      onReorder={moveRow}
+      alwaysBounceVertical={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      {...scrollProps}
+    />
+  );
+}
+
+export default memo(ItemList);
+
+const styles = StyleSheet.create({
+  // A short list leaves the buttons under its last row, and a long one keeps them on screen.
+  list: { flexGrow: 0 },
+  content: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },
+  headerAboveCard: { paddingBottom: SPACING.md },
+});

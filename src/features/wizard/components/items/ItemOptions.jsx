@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import ChoiceField from '../../../../components/forms/ChoiceField';
+import MoreOptions from '../../../../components/forms/MoreOptions';
+import SelectField from '../../../../components/forms/SelectField';
+import SwitchField from '../../../../components/forms/SwitchField';
+import TextField from '../../../../components/forms/TextField';
+import { selectSections } from '../../../../store/selectors/itemSelectors';
+import LineTaxFields from './LineTaxFields';
+
+const OPTION_FIELDS = [
+  'details',
+  'taxRate',
+  'secondTaxRate',
+  'isOptional',
+  'billingPeriod',
+];
+
+/** The item form's "More options", which start expanded when `lineItem` uses one. */
+export default function ItemOptions({ lineItem }) {
+  const { t } = useTranslation();
+  const sections = useSelector(selectSections);
+  const hasSections = sections.length > 0;
+
+  return (
+    <MoreOptions
+      fieldNames={OPTION_FIELDS}
+      summary={
+        hasSections
+          ? t('items.editor.optionsSummaryWithSection')
+          : t('items.editor.optionsSummary')
+      }
+      isInitiallyExpanded={OPTION_FIELDS.some(field => lineItem[field])}
+    >
+      <TextField
+        isMultiline
+        isOptional
+        name="details"
+        label={t('items.fields.details')}
+      />
+      {hasSections && (
+        <SelectField
+          name="sectionId"
+          label={t('items.fields.section')}
+          options={[
+            { value: null, label: t('items.section.none') },
+            ...sections.map(({ id, title }) => ({ value: id, label: title })),
+          ]}
+        />
+      )}
+      <LineTaxFields lineItem={lineItem} />
+      <ChoiceField
+        name="billingPeriod"
+        label={t('items.fields.billingPeriod')}
+        options={[
+          { value: null, label: t('items.billing.oneTime') },
+          { value: 'month', label: t('items.billing.month') },
+          { value: 'year', label: t('items.billing.year') },
+        ]}
+      />
+      <SwitchField
+        name="isOptional"
+        label={t('items.fields.isOptional')}
+        hint={t('items.editor.optionalHint')}
+      />
+    </MoreOptions>
+  );
+}
