@@ -8,6 +8,7 @@ import HistoryScreen from '../features/history/screens/HistoryScreen';
 import InsightsScreen from '../features/insights/screens/InsightsScreen';
 import SavedClientsScreen from '../features/library/screens/SavedClientsScreen';
 import SavedLineItemsScreen from '../features/library/screens/SavedLineItemsScreen';
+import TemplatesScreen from '../features/library/screens/TemplatesScreen';
 import PaywallScreen from '../features/premium/screens/PaywallScreen';
 import PrivacyPolicyScreen from '../features/premium/screens/PrivacyPolicyScreen';
 import TermsOfUseScreen from '../features/premium/screens/TermsOfUseScreen';
@@ -16,7 +17,6 @@ import ProfileEditScreen from '../features/profiles/screens/ProfileEditScreen';
 import ProfilesScreen from '../features/profiles/screens/ProfilesScreen';
 import SettingsScreen from '../features/settings/screens/SettingsScreen';
 import StartupFailureScreen from '../features/startup/screens/StartupFailureScreen';
-import TemplatesScreen from '../features/templates/screens/TemplatesScreen';
 import WizardScreen from '../features/wizard/screens/WizardScreen';
 
 // The first entry of each map is the stack's initial screen.

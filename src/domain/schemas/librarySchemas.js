@@ -1,4 +1,14 @@
 import { object } from 'yup';
+import { createLineItemSchema } from './lineItemSchema';
 import { createRequiredTextSchema } from './textSchemas';
 
 export const templateNameSchema = object({ name: createRequiredTextSchema() });
+
+export function createSavedItemSchema(formatter, currency) {
+  return createLineItemSchema(formatter, currency).pick([
+    'description',
+    'details',
+    'unit',
+    'unitPrice',
+  ]);
+}
