@@ -28,7 +28,7 @@ const NEW_DRAFT = {
 /** Opens `proposalId` at `step`, or else at its `wizardStep`. Without an id it opens a new draft. */
 export const loadDraft = createThunk(
   'draft/load',
-  async ({ proposalId, step }, { dispatch, getState }) => {
+  async ({ proposalId, step } = {}, { dispatch, getState }) => {
     const [defaultProfile] = selectProfiles(getState());
     const proposal = proposalId
       ? await dispatch(loadProposal(proposalId)).unwrap()

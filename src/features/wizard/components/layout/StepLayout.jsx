@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual, useSelector } from 'react-redux';
+import Button from '../../../../components/buttons/Button';
+import ButtonRow from '../../../../components/buttons/ButtonRow';
+import Screen from '../../../../components/layout/Screen';
+import AppText from '../../../../components/text/AppText';
+import { WIZARD_STEPS } from '../../../../domain/proposal';
+import { useIssueMessage } from '../../../../hooks/useIssueMessage';
+import { selectFirstDraftIssue } from '../../../../store/slices/draftSlice';
+import { useDraftField } from '../../hooks/useDraftField';
+import { useOpenStep } from '../../hooks/useOpenStep';
+import { useSaveStatus } from '../../hooks/useSaveStatus';
+import PreviewShortcut from './PreviewShortcut';
+import ProgressBar from './ProgressBar';
+import SaveFailureNotice from './SaveFailureNotice';
+
+/**
+ * The header, progress bar and footer around a step. `summary` goes above the
+ * buttons, `leadingButton` before Next, and `nextButtonProps` override Next's.
+ * `onStepChange(step)` takes over the move to another step.
+ */
+export default function StepLayout({
+  summary,
+  leadingButton,
+  nextButtonProps,
+  onStepChange,
+  children,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getIssueMessage = useIssueMessage();
+  const openStep = useOpenStep();
+  const saveStatus = useSaveStatus();
+  const title = useDraftField('title');
+  const number = useDraftField('number');
+  const step = useDraftField('wizardStep');
+  const firstIssue = useSelector(selectFirstDraftIssue, shallowEqual);
+  const selectStep = onStepChange ?? openStep;
+  const isNextDisabled = firstIssue !== null && firstIssue.step <= step;
+
+  const footer = (
+    <>
+      <SaveFailureNotice />
+      {summary}
+      {isNextDisabled && (
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {getIssueMessage(firstIssue)}
+        </AppText>
+      )}
+      <ButtonRow>
+        {step > WIZARD_STEPS.SENDER && (
+          <Button
+            variant="secondary"
+            label={t('common.back')}
+            onPress={() => selectStep(step - 1)}
+          />
+        )}
+        {leadingButton}
+        <Button
+          label={t('wizard.next')}
+          trailingIcon={ArrowRight}
+          isDisabled={isNextDisabled}
+          onPress={() => selectStep(step + 1)}
+          {...nextButtonProps}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen
+      title={title || t('wizard.title')}
+      subtitle={number && `${number} · ${saveStatus}`}
+      onClose={navigation.goBack}
+      headerActions={
+        !firstIssue && step < WIZARD_STEPS.TERMS && <PreviewShortcut />
+      }
+      footer={footer}
+    >
+      <ProgressBar
+        currentStep={step}
+        lastEnabledStep={firstIssue?.step ?? WIZARD_STEPS.TERMS}
+        onSelect={selectStep}
+      />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+import TextField from '../../../../components/forms/TextField';
+import ScrollBody from '../../../../components/layout/ScrollBody';
+import { termsStepSchema } from '../../../../domain/schemas/proposalSchemas';
+import { useAsyncAction } from '../../../../hooks/useAsyncAction';
+import { saveDraft } from '../../../../store/slices/draftSlice';
+import { useDraftField } from '../../hooks/useDraftField';
+import { finishProposal } from '../../../../store/slices/proposalsSlice';
+import { useExitToPreview } from '../../hooks/useExitToPreview';
+import { useStepForm } from '../../hooks/useStepForm';
+import StepLayout from '../layout/StepLayout';
+import StepHeading from '../StepHeading';
+import PaymentSchedule from './PaymentSchedule';
+import ValidUntilField from './ValidUntilField';
+
+export default function TermsStep() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const exitToPreview = useExitToPreview();
+  const proposalId = useDraftField('id');
+  const { control } = useStepForm(termsStepSchema);
+
+  const [finishWizard, isFinishing] = useAsyncAction(async () => {
+    Keyboard.dismiss();
+    await dispatch(saveDraft()).unwrap();
+    await dispatch(finishProposal(proposalId)).unwrap();
+    exitToPreview();
+  });
+
+  return (
+    <StepLayout
+      nextButtonProps={{
+        label: t('wizard.previewPdf'),
+        trailingIcon: null,
+        isLoading: isFinishing,
+        onPress: () => finishWizard(),
+      }}
+    >
+      <ScrollBody>
+        <StepHeading
+          title={t('wizard.terms.title')}
+          subtitle={t('wizard.terms.subtitle')}
+        />
+        <ValidUntilField />
+        <PaymentSchedule />
+        <TextField
+          control={control}
+          name="terms"
+          label={t('proposal.fields.terms')}
+          isMultiline
+          isOptional
+        />
+        <TextField
+          control={control}
+          name="paymentDetails"
+          label={t('proposal.fields.paymentDetails')}
+          isMultiline
+          isOptional
+        />
+        <TextField
+          control={control}
+          name="notes"
+          label={t('wizard.terms.notes')}
+          isMultiline
+          isOptional
+        />
+      </ScrollBody>
+    </StepLayout>
+  );
+}
