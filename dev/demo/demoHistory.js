@@ -213,6 +213,7 @@ export const DEMO_HISTORY = [
   {
     status: 'Sent',
     ageInDays: 0,
+    templateName: 'Online store',
     content: createWebsiteRedesignSample().content,
   },
 ];

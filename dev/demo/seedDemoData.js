@@ -4,6 +4,7 @@ import { LINE_ITEM_DEFAULTS } from '../../src/domain/proposal';
 import { STATUS } from '../../src/domain/status';
 import { createStore } from '../../src/store/createStore';
 import { createThunk } from '../../src/store/createThunk';
+import { saveTemplate } from '../../src/store/slices/librarySlice';
 import {
   createProfile,
   selectProfiles,
@@ -100,6 +101,8 @@ export async function seedDemoData(services) {
         entry.isWorkshop ? workshops : studio,
       );
       if (entry.decisionDays) await addDecision(entry, proposalId);
+      if (entry.templateName)
+        await runThunk(saveTemplate({ proposalId, name: entry.templateName }));
     }
     const lastBackupAt = addDays(today, -LAST_BACKUP_AGE_IN_DAYS).toISOString();
     await runThunk(
