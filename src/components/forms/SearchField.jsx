@@ -11,7 +11,12 @@ import AppTextInput from './AppTextInput';
 import { useInputStyles } from './useInputStyles';
 
 /** `placeholder` is also the accessible name. */
-export default function SearchField({ placeholder, value, onChangeText }) {
+export default function SearchField({
+  placeholder,
+  value,
+  onChangeText,
+  onFocus,
+}) {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
   const styles = useStyles();
@@ -38,6 +43,7 @@ export default function SearchField({ placeholder, value, onChangeText }) {
         placeholder={placeholder}
         value={text}
         onChangeText={handleChangeText}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
