@@ -88,3 +88,10 @@ function getProposalTexts({ title, clientName, number }) {
 export function createProposalSearch(summaries) {
   return createTextSearch(summaries, getProposalTexts);
 }
+
+/** Does ahead of time the work that the first query over `summaries` would do. */
+export function indexProposals(summaries) {
+  const { getText, getVocabulary } = getSearchIndex(getProposalTexts);
+  summaries.forEach(getText);
+  getVocabulary(summaries);
+}

@@ -22,6 +22,7 @@ export default function HistoryFilters({ filter }) {
         placeholder={t('history.search')}
         value={filter.query}
         onChangeText={filter.setQuery}
+        onFocus={filter.startIndexing}
       />
       <ChipGroup
         isScrollable

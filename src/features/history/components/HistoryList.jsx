@@ -5,9 +5,12 @@ import { useContentPadding } from '../../../components/layout/useContentPadding'
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
 import { useHistoryFilter } from '../hooks/useHistoryFilter';
+import BackupReminder from './BackupReminder';
+import FreeUsageNotice from './FreeUsageNotice';
 import HistoryFilters from './HistoryFilters';
 import HistoryRow from './HistoryRow';
 import NoResults from './NoResults';
+import OverviewCard from './OverviewCard';
 
 // FlashList would otherwise follow a visible row when an edit or a filter moves it.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -34,9 +37,12 @@ export default function HistoryList({ summaries }) {
       )}
       ListHeaderComponent={
         <View style={styles.header}>
+          <OverviewCard defaultCurrency={summaries[0].currency} />
+          <BackupReminder />
           <HistoryFilters filter={filter} />
         </View>
       }
+      ListFooterComponent={FreeUsageNotice}
       ListEmptyComponent={<NoResults filter={filter} />}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -21,7 +21,11 @@ function HistoryRow({ summary, today, isOpen, setOpenRowId }) {
   const swipeableRef = useRef(null);
   const { id } = summary;
 
-  // Closes when another row opens, and when FlashList recycles this one for another proposal.
+  // FlashList recycles this row for other proposals.
+  useEffect(() => {
+    swipeableRef.current.reset();
+  }, [id]);
+
   useEffect(() => {
     if (!isOpen) return undefined;
     const swipeable = swipeableRef.current;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Avatar from '../../../components/layout/Avatar';
 import Card from '../../../components/layout/Card';
 import { useIsNarrow } from '../../../components/layout/useIsNarrow';
@@ -29,7 +29,6 @@ function useUpdatedLabel({ updatedAt }, today) {
 /** The total and the status move under the texts when they would leave the title too little room. */
 export default function ProposalCard({ summary, today, ...cardProps }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrow();
   const updatedLabel = useUpdatedLabel(summary, today);
   const expiryLabel = useExpiryLabel(summary, today);
@@ -39,8 +38,9 @@ export default function ProposalCard({ summary, today, ...cardProps }) {
   );
   const title = summary.title.trim() || t('proposal.untitled');
   const clientName = summary.clientName.trim() || t('proposal.noClient');
-  const isStacked =
-    RESERVED_WIDTH + total.length * AMOUNT_CHARACTER_WIDTH > width / fontScale;
+  const isStacked = useIsNarrow(
+    RESERVED_WIDTH + total.length * AMOUNT_CHARACTER_WIDTH,
+  );
   const accessibleName = [
     title,
     clientName,

@@ -1,12 +1,14 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { groupBy } from '../../../domain/objects';
 import { createProposalSearch } from '../../../domain/search';
+import { useBackgroundIndexing } from './useBackgroundIndexing';
 
 /** Holds the search text and the status filter, where a `status` of null means all. */
 export function useHistoryFilter(summaries) {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState(null);
   const deferredQuery = useDeferredValue(query);
+  const startIndexing = useBackgroundIndexing(summaries);
 
   const searchProposals = useMemo(
     () => createProposalSearch(summaries),
@@ -26,6 +28,7 @@ export function useHistoryFilter(summaries) {
     setQuery,
     status,
     setStatus,
+    startIndexing,
     getMatches: matchStatus => matchesByStatus.get(matchStatus) ?? [],
   };
 }

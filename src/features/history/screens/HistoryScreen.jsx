@@ -6,11 +6,11 @@ import FloatingButton from '../../../components/buttons/FloatingButton';
 import IconButton from '../../../components/buttons/IconButton';
 import Screen from '../../../components/layout/Screen';
 import { ROUTES } from '../../../constants/routeNames';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useFreeLimit } from '../../../hooks/useFreeLimit';
 import { selectSummaries } from '../../../store/slices/historySlice';
 import EmptyHistory from '../components/EmptyHistory';
 import HistoryList from '../components/HistoryList';
-import { useFocusedSelector } from '../hooks/useFocusedSelector';
 
 export default function HistoryScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLabels } from '../../../components/proposal/useLabels';
+import { useFormatter } from '../../../contexts/FormatterContext';
+import { useHistoryQuery } from '../../../hooks/useHistoryQuery';
+import { useToday } from '../../../hooks/useToday';
+import { loadOverview } from '../../../store/thunks/insightThunks';
+
+/** Returns the texts of the summary card. Each is absent until it has loaded, or when it does not apply. */
+export function useOverviewLabels(defaultCurrency) {
+  const { t } = useTranslation();
+  const { formatMoney, formatPercent } = useFormatter();
+  const { formatDisplayTotals } = useLabels();
+  const today = useToday();
+  const { data: overview } = useHistoryQuery(
+    useMemo(() => loadOverview(today), [today]),
+  );
+  if (!overview) return { awaitingNotes: [] };
+
+  function listAwaitingNotes({ currency, recurringOnly, otherCurrencyCount }) {
+    return [
+      recurringOnly.proposalCount > 0 &&
+        `+ ${formatDisplayTotals(recurringOnly.displayTotals, currency)}`,
+      otherCurrencyCount > 0 &&
+        t('history.overview.otherCurrencies', { count: otherCurrencyCount }),
+    ].filter(Boolean);
+  }
+
+  const { awaiting, winRate, followUpCount } = overview;
+  return {
+    awaiting: awaiting
+      ? formatMoney(awaiting.amount, awaiting.currency)
+      : formatMoney(0, defaultCurrency),
+    awaitingNotes: awaiting ? listAwaitingNotes(awaiting) : [],
+    winRate: winRate === null ? null : formatPercent(winRate),
+    followUps:
+      followUpCount === 0
+        ? null
+        : t('history.overview.followUps', { count: followUpCount }),
+  };
+}
