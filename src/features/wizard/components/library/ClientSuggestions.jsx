@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ListGroup from '../../../../components/layout/ListGroup';
 import ClientRow from '../../../../components/library/ClientRow';
@@ -8,18 +7,12 @@ import { pickFields } from '../../../../domain/objects';
 import { CLIENT_FIELDS } from '../../../../domain/proposal';
 import { useLibraryList } from '../../../../hooks/useLibraryList';
 
-/** Recent clients for an empty `query`, and matches otherwise. A name that is already chosen gets none. */
+/** Recent clients for an empty `query`, and matches otherwise. */
 export default function ClientSuggestions({ query, onSelect }) {
   const { t } = useTranslation();
   const { records } = useLibraryList('clients');
   const matches = useLibrarySearch('clients', records, query);
-  const [chosenName, setChosenName] = useState(query || null);
-  if (matches.length === 0 || query === chosenName) return null;
-
-  function handleSelect(client) {
-    setChosenName(client.clientName);
-    onSelect(pickFields(client, CLIENT_FIELDS));
-  }
+  if (matches.length === 0) return null;
 
   return (
     <ListGroup title={query === '' && t('library.clients.recent')}>
@@ -28,7 +21,7 @@ export default function ClientSuggestions({ query, onSelect }) {
           key={client.id}
           client={client}
           trailing={null}
-          onPress={() => handleSelect(client)}
+          onPress={() => onSelect(pickFields(client, CLIENT_FIELDS))}
         />
       ))}
     </ListGroup>

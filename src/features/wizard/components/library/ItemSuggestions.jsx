@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import ListGroup from '../../../../components/layout/ListGroup';
 import ListRow from '../../../../components/layout/ListRow';
 import { useLibrarySearch } from '../../../../components/library/useLibrarySearch';
 import { MAX_SUGGESTION_COUNT } from '../../../../domain/library';
 import { usePastItems } from '../../hooks/usePastItems';
 
-/** Past items that match `query`. An empty or already chosen description gets none. */
+/** Past items that match `query`. An empty query gets none. */
 export default function ItemSuggestions({
   query,
   currency,
@@ -16,15 +15,8 @@ export default function ItemSuggestions({
     currency,
     pricesIncludeTax,
   );
-  const [chosenDescription, setChosenDescription] = useState(query);
-  const typedQuery = query === chosenDescription ? '' : query.trim();
-  const matches = useLibrarySearch('lineItems', list.records, typedQuery);
-  if (typedQuery === '' || matches.length === 0) return null;
-
-  function handleSelect(record) {
-    setChosenDescription(record.description);
-    onSelect(toSuggestion(record));
-  }
+  const matches = useLibrarySearch('lineItems', list.records, query);
+  if (query.trim() === '' || matches.length === 0) return null;
 
   return (
     <ListGroup>
@@ -33,7 +25,7 @@ export default function ItemSuggestions({
           key={record.id}
           {...getRowProps(record)}
           trailing={null}
-          onPress={() => handleSelect(record)}
+          onPress={() => onSelect(toSuggestion(record))}
         />
       ))}
     </ListGroup>
