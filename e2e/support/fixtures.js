@@ -19,6 +19,12 @@ const DEVICE_LOCALES = {
     currencyCode: 'GBP',
     decimalSeparator: '.',
   },
+  'fr-FR': {
+    languageCode: 'fr',
+    regionCode: 'FR',
+    currencyCode: 'EUR',
+    decimalSeparator: ',',
+  },
   'de-DE': {
     languageCode: 'de',
     regionCode: 'DE',
