@@ -1,12 +1,15 @@
 import { hasReachedFreeLimit } from '../../domain/limits';
-import { selectSummaries } from '../slices/historySlice';
+import { selectSummaryCount } from '../slices/historySlice';
 import { selectProfiles } from '../slices/profilesSlice';
 import { selectIsPremium } from '../slices/settingsSlice';
 
-const RECORD_SELECTORS = { proposal: selectSummaries, profile: selectProfiles };
+const COUNT_SELECTORS = {
+  proposal: selectSummaryCount,
+  profile: state => selectProfiles(state).length,
+};
 
 export function selectRecordCount(state, recordType) {
-  return RECORD_SELECTORS[recordType](state).length;
+  return COUNT_SELECTORS[recordType](state);
 }
 
 export function selectIsAtFreeLimit(state, recordType) {

@@ -42,7 +42,12 @@ export const loadRemainingSummaries = createThunk(
  */
 const historySlice = createSlice({
   name: 'history',
-  initialState: { pages: [], nextCursor: null, changesById: {} },
+  initialState: {
+    pages: [],
+    nextCursor: null,
+    changesById: {},
+    summaryCount: 0,
+  },
   reducers: {},
   extraReducers: builder => {
     builder
@@ -50,15 +55,21 @@ const historySlice = createSlice({
         pages: [summaryPage.summaries],
         nextCursor: summaryPage.nextCursor,
         changesById: {},
+        summaryCount: summaryPage.summaries.length,
       }))
       .addCase(loadSummaryPage.fulfilled, (state, { payload, meta }) => {
         // A page that was requested before a restore, or twice, does not follow the last one.
         if (meta.arg.cursor !== original(state).nextCursor) return;
         state.pages.push(payload.summaries);
         state.nextCursor = payload.nextCursor;
+        state.summaryCount += payload.summaries.length;
       })
       .addCase(deleteProposal.fulfilled, (state, { meta }) => {
+        if (state.changesById[meta.arg] !== null) state.summaryCount -= 1;
         state.changesById[meta.arg] = null;
+      })
+      .addMatcher(isFulfilled(createProposal, duplicateProposal), state => {
+        state.summaryCount += 1;
       })
       .addMatcher(
         isFulfilled(
@@ -107,6 +118,9 @@ export const selectSummaries = createSelector(
       pages.flat().filter(({ id }) => !(id in changesById)),
     ),
 );
+
+/** The length of `selectSummaries`, without building that list. */
+export const selectSummaryCount = state => state.history.summaryCount;
 
 export const selectHasAllSummaries = state => state.history.nextCursor === null;
 
