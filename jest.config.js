@@ -53,6 +53,8 @@ function createPlatformProject(platform, directories) {
       '<rootDir>/__tests__/support/setUpReactNative.js',
       FAIL_ON_CONSOLE,
     ],
+    // StatusBar keeps an immediate between tests, and Node hangs on clearing a fake one.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
