@@ -50,5 +50,11 @@ export function createDatabase(databaseDriver) {
         });
         return result;
       }),
+
+    /**
+     * Runs `callback(connection)` alone but outside a transaction, which VACUUM
+     * and serializing require, and returns its result.
+     */
+    runExclusiveTask: callback => enqueueTask(() => callback(connection)),
   };
 }

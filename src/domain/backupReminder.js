@@ -13,3 +13,12 @@ export function isBackupReminderDue(
   );
   return countDaysBetween(startDate, today) > REMINDER_DELAY_DAYS;
 }
+
+/** Returns the settings changes for data that a backup from `createdAt` holds in full. */
+export function getSettingsAfterBackup(createdAt) {
+  return {
+    lastBackupAt: createdAt,
+    firstChangeSinceBackupAt: null,
+    backupReminderDismissedAt: null,
+  };
+}

@@ -1,0 +1,69 @@
+import * as tablesByName from '../../database/tables';
+import { AppError, ERROR_CODES } from '../../domain/errors';
+import { MAX_AMOUNT } from '../../domain/limits';
+import { forEachRowBatch } from '../rowBatches';
+import { getRecordRules } from './recordRules';
+import { findInvalidField } from './ruleBuilders';
+
+/** What the app assumes across rows. Each query returns a row only if that is violated. */
+const VIOLATION_QUERIES = {
+  foreignKeys: 'PRAGMA foreign_key_check',
+  oneSettingsRow:
+    'SELECT 1 WHERE NOT EXISTS (SELECT 1 FROM settings WHERE id = 1)',
+  oneDefaultProfile:
+    'SELECT 1 WHERE (SELECT sum(isDefault) FROM companyProfile) <> 1',
+  uniqueLinePositions:
+    'SELECT 1 FROM lineItem GROUP BY proposalId, position HAVING count(*) > 1',
+  // The margin of 1 covers floating-point error.
+  lineAmountLimit: `SELECT 1 FROM lineItem WHERE CAST(quantity AS REAL) * unitPrice > ${MAX_AMOUNT + 1}`,
+  consecutiveRevisions:
+    'SELECT 1 FROM revision GROUP BY proposalId HAVING max(revisionNumber) <> count(*)',
+  sentProposalHasRevision:
+    'SELECT 1 FROM proposal WHERE sentAt IS NOT NULL AND id NOT IN (SELECT proposalId FROM revision)',
+};
+
+/** Checks the file's structure, its indexes and the schema's constraints. */
+export async function assertIntegrity(connection) {
+  const { integrity_check: result } = await connection.getFirstAsync(
+    'PRAGMA integrity_check(1)',
+  );
+  if (result !== 'ok') {
+    throw new AppError(ERROR_CODES.BACKUP_CORRUPT, `integrity_check=${result}`);
+  }
+}
+
+async function assertInvariants(connection) {
+  for (const [invariant, sql] of Object.entries(VIOLATION_QUERIES)) {
+    if (await connection.getFirstAsync(sql)) {
+      throw new AppError(
+        ERROR_CODES.BACKUP_INVALID_DATA,
+        `The database violates invariant=${invariant}`,
+      );
+    }
+  }
+}
+
+function assertValidRecord(tableName, record) {
+  const column = findInvalidField(record, getRecordRules(tableName, record));
+  if (column) {
+    throw new AppError(
+      ERROR_CODES.BACKUP_INVALID_DATA,
+      `Invalid value in table=${tableName}, column=${column}, id=${record.id}`,
+    );
+  }
+}
+
+/** Rejects unless every row is one that the app could have written. */
+export async function validateDatabase(connection, reportProgress) {
+  await assertIntegrity(connection);
+  await assertInvariants(connection);
+  await forEachRowBatch(
+    connection,
+    { tables: Object.values(tablesByName), reportProgress },
+    async ({ table, ...query }) => {
+      for (const record of await table.selectRecords(connection, query)) {
+        assertValidRecord(table.name, record);
+      }
+    },
+  );
+}

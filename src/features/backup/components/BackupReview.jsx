@@ -1,0 +1,59 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/buttons/Button';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import Notice from '../../../components/feedback/Notice';
+import Screen from '../../../components/layout/Screen';
+import ScrollBody from '../../../components/layout/ScrollBody';
+import { useFormatter } from '../../../contexts/FormatterContext';
+import { useBackupRestoration } from '../hooks/useBackupRestoration';
+import { isDeviceEmpty } from '../utils/deviceState';
+import { formatTimestamp } from '../utils/timestampFormat';
+import BackupSummaryCard from './BackupSummaryCard';
+import CountComparison from './CountComparison';
+import Footnote from './Footnote';
+import TaskProgress from './TaskProgress';
+
+export default function BackupReview({ backup, onCancel, onBack }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { requestRestore, progress } = useBackupRestoration(backup);
+
+  const footer =
+    progress === null ? (
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={onCancel}
+        />
+        <Button
+          label={t('backup.restore.action')}
+          onPress={() => requestRestore()}
+        />
+      </ButtonRow>
+    ) : (
+      <TaskProgress label={t('backup.restore.restoring')} progress={progress} />
+    );
+
+  return (
+    <Screen title={t('backup.restore.title')} onBack={onBack} footer={footer}>
+      <ScrollBody>
+        <BackupSummaryCard
+          icon={ArchiveRestore}
+          label={t('backup.restore.backupDate')}
+          value={formatTimestamp(backup.createdAt, formatter)}
+          caption={t('backup.restore.checked')}
+        />
+        <CountComparison
+          backupCounts={backup.recordCounts}
+          deviceCounts={backup.deviceRecordCounts}
+        />
+        {!isDeviceEmpty(backup) && (
+          <Notice tone="warning" message={t('backup.restore.warning')} />
+        )}
+        <Footnote>{t('backup.restore.unaffected')}</Footnote>
+      </ScrollBody>
+    </Screen>
+  );
+}
