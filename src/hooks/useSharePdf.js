@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { showSuccessToast } from '../components/feedback/toasts';
 import { useConfirmation } from '../components/feedback/useConfirmation';
 import { useServices } from '../contexts/ServicesContext';
 import { STATUS } from '../domain/status';
@@ -10,7 +11,9 @@ export function useSharePdf(proposal) {
   const { t } = useTranslation();
   const { fileSharing } = useServices();
   const requestConfirmation = useConfirmation();
-  const [changeStatus] = useStatusChange(proposal?.id);
+  const [changeStatus] = useStatusChange(proposal?.id, () =>
+    showSuccessToast(t('detail.statusChanged.Sent')),
+  );
 
   return useAsyncAction(async uri => {
     await fileSharing.shareFile({ uri, fileType: 'pdf' });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { showSuccessToast } from '../components/feedback/toasts';
 import { useServices } from '../contexts/ServicesContext';
 import { changeProposalStatus } from '../store/slices/proposalsSlice';
 import { useAsyncAction } from './useAsyncAction';
@@ -17,6 +17,8 @@ export function useStatusChange(proposalId, onChanged) {
     ).unwrap();
     onChanged?.();
     haptics.notifySuccess();
-    showSuccessToast(t(`detail.statusChanged.${status}`));
+    AccessibilityInfo.announceForAccessibility(
+      t(`detail.statusChanged.${status}`),
+    );
   });
 }

@@ -1,5 +1,5 @@
 import { mixed, object } from 'yup';
-import { createRequiredTextSchema } from './textSchemas';
+import { createOptionalTextSchema } from './textSchemas';
 
 // In view box units. A finger that moves less than this only tapped the pad.
 const MIN_STROKE_DISTANCE = 20;
@@ -12,7 +12,7 @@ function isLineStroke([[startX, startY], ...points]) {
 
 export const signatureSchema = object({
   // Its own code, as the client is addressed formally in every language.
-  signerName: createRequiredTextSchema().required({
+  signerName: createOptionalTextSchema().required({
     code: 'missingSignerName',
   }),
   strokes: mixed().test({

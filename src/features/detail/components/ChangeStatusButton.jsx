@@ -1,19 +1,24 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/buttons/Button';
 import ActionSheet from '../../../components/layout/ActionSheet';
-import { getNextStatuses } from '../../../domain/status';
+import { getNextStatuses, STATUS } from '../../../domain/status';
 import { STATUS_ICONS } from '../utils/statusIcons';
 
 /** Corrects a decision, through a sheet of the statuses that can follow `status`. */
 export default function ChangeStatusButton({ status, isSigned, onSelect }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // An unsigned acceptance has no primary action to share the row with.
+  const isAlone = status === STATUS.ACCEPTED && !isSigned;
   return (
     <>
       <Button
         variant="secondary"
-        label={t('detail.actions.changeStatus')}
+        label={isAlone ? t('detail.actions.changeStatus') : t('detail.status')}
+        aria-label={t('detail.actions.changeStatus')}
+        trailingIcon={ChevronUp}
         onPress={() => setIsSheetVisible(true)}
       />
       <ActionSheet

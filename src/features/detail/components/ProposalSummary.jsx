@@ -8,6 +8,7 @@ import AmountText from '../../../components/text/AmountText';
 import AppText from '../../../components/text/AppText';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { isRecurringOnly } from '../../../domain/totals';
+import { useExpiryLabel } from '../../../hooks/useExpiryLabel';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
 
@@ -22,7 +23,7 @@ export default function ProposalSummary({
   const { t } = useTranslation();
   const labels = useLabels();
   const { formatDate } = useFormatter();
-  const today = useToday();
+  const expiryLabel = useExpiryLabel(proposal, useToday());
   const { currency, validUntil } = proposal;
   const hasDeposit =
     totals.installmentAmounts.length > 1 && !isRecurringOnly(totals);
@@ -30,10 +31,7 @@ export default function ProposalSummary({
   const fields = [
     { label: dateLabel, value: formatDate(date) },
     validUntil && {
-      label:
-        validUntil < today
-          ? t('detail.wasValidUntil')
-          : t('proposal.fields.validUntil'),
+      label: expiryLabel ?? t('proposal.fields.validUntil'),
       value: formatDate(validUntil),
     },
     hasDeposit && {

@@ -28,7 +28,8 @@ export function useSignatureGesture({ initialStrokes, padWidth, onChange }) {
         .onUpdate(event => {
           'worklet';
           const allStrokes = strokes.get();
-          const lastStroke = allStrokes[allStrokes.length - 1];
+          // Another finger can clear the pad during a stroke.
+          const lastStroke = allStrokes[allStrokes.length - 1] ?? [];
           strokes.set([
             ...allStrokes.slice(0, -1),
             [...lastStroke, toSignaturePoint(event, padWidth)],
