@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { STATUS } from '../../../src/domain/status';
+import { pressButton } from '../../support/controls';
+import { renderHistory, runRowAction } from '../../support/historyScreen';
+
+const findButton = name => screen.findByRole('button', { name });
+
+test('the summary card shows every figure that applies', async () => {
+  await renderHistory([
+    { amount: 120000, validUntil: '2027-01-10' },
+    { amount: 14400, billingPeriod: 'month' },
+    { currency: 'EUR' },
+    { declinedAt: '2027-01-05T12:00' },
+  ]);
+
+  expect(await findButton(/^Insights, /)).toHaveAccessibleName(
+    'Insights, Awaiting reply £1,200.00, + £144.00 a month, + 1 other currency, Win rate 0%, 1 needs a follow-up',
+  );
+});
+
+test('with one draft, nothing awaits a reply and there is no win rate', async () => {
+  await renderHistory([{ status: STATUS.DRAFT, currency: 'EUR' }]);
+
+  expect(await findButton('Insights, Awaiting reply €0.00')).toBeOnTheScreen();
+});
+
+test('the figures follow a deletion', async () => {
+  await renderHistory([{ amount: 120000 }, { amount: 5000 }]);
+  await runRowAction(/PR-0001/, 'Delete');
+
+  await pressButton('Delete');
+
+  expect(await findButton('Insights, Awaiting reply £50.00')).toBeOnTheScreen();
+});
+
+test('a change on another screen shows after going back', async () => {
+  await renderHistory([{}]);
+  await pressButton(/^Website redesign/);
+  await pressButton('Mark accepted');
+
+  await pressButton('Back');
+
+  expect(await findButton(/Win rate 100%$/)).toBeOnTheScreen();
+  expect(await findButton(/Accepted, PR-0001/)).toBeOnTheScreen();
+});
