@@ -1,6 +1,5 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { showSuccessToast } from '../../../components/feedback/toasts';
 import {
   findLineItemIndex,
@@ -8,18 +7,15 @@ import {
   removeLineItem,
 } from '../../../domain/lineItems';
 import { removeSection, restoreSection } from '../../../domain/sections';
-import { selectDraftCurrency } from '../../../store/selectors/itemSelectors';
-import { selectDraft } from '../../../store/slices/draftSlice';
+import { useDraftField } from './useDraftField';
 import { usePricingEditor } from './usePricingEditor';
 
 /** Returns `{ deleteLineItem(id), deleteSection(id) }`. Each offers Undo while the caller is mounted. */
 export function useUndoableDelete() {
   const { t } = useTranslation();
   const { getPricing, updatePricing } = usePricingEditor();
-  const currency = useSelector(selectDraftCurrency);
-  const pricesIncludeTax = useSelector(
-    state => selectDraft(state).pricesIncludeTax,
-  );
+  const currency = useDraftField('currency');
+  const pricesIncludeTax = useDraftField('pricesIncludeTax');
   const hideToastRef = useRef(null);
 
   // A deleted price is valid only in this draft, currency and tax mode.

@@ -1,4 +1,5 @@
 import { useUndoableDelete } from '../../hooks/useUndoableDelete';
+import AddPastItemsSheet from './AddPastItemsSheet';
 import DiscountSheet from './DiscountSheet';
 import ItemEditorSheet from './ItemEditorSheet';
 import ListMenuSheet from './ListMenuSheet';
@@ -12,6 +13,7 @@ const SHEETS_BY_NAME = {
   [SHEET_NAMES.DISCOUNT]: DiscountSheet,
   [SHEET_NAMES.ITEM_EDITOR]: ItemEditorSheet,
   [SHEET_NAMES.LIST_MENU]: ListMenuSheet,
+  [SHEET_NAMES.PAST_ITEMS]: AddPastItemsSheet,
   [SHEET_NAMES.SECTION_EDITOR]: SectionEditorSheet,
   [SHEET_NAMES.SECTION_MENU]: SectionMenuSheet,
   [SHEET_NAMES.TAX]: TaxSheet,

@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../../../components/buttons/Button';
@@ -81,7 +81,7 @@ export default function ItemEditorSheet({
               onPress={() => form.handleSubmit(saveAndEditCopy)()}
             />
             <IconButton
-              icon={Trash2}
+              icon={Trash}
               color="error"
               label={t('common.delete')}
               onPress={deleteAndClose}

@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import ActionSheet from '../../../../components/layout/ActionSheet';
@@ -55,7 +55,7 @@ export default function SectionMenuSheet({
     {
       label: t('items.section.delete'),
       subtitle: t('items.section.deleteHint'),
-      icon: Trash2,
+      icon: Trash,
       isDestructive: true,
       onPress: () => onDeleteSection(section.id),
     },

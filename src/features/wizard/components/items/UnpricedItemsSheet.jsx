@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../../../components/buttons/IconButton';
@@ -42,7 +42,7 @@ export default function UnpricedItemsSheet({
       form={form}
       headerActions={
         <IconButton
-          icon={Trash2}
+          icon={Trash}
           color="error"
           label={t('common.delete')}
           onPress={deleteAndContinue}
