@@ -7,8 +7,9 @@ import { toCalendarDate } from './dates';
 export const PERIOD_MONTH_COUNTS = [6, 12, null];
 
 /** Returns the length of the all-time period, which is never less than the shortest period. */
-export function countMonthsSince(startTimestamp, timestamp) {
-  const monthCount = differenceInCalendarMonths(timestamp, startTimestamp) + 1;
+export function countAllTimeMonths({ firstDecidedAt, lastDecidedAt }) {
+  const monthCount =
+    differenceInCalendarMonths(lastDecidedAt, firstDecidedAt) + 1;
   return Math.max(monthCount, PERIOD_MONTH_COUNTS[0]);
 }
 

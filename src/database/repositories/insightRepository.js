@@ -1,7 +1,7 @@
 import {
   calculateAverage,
   calculateWinRate,
-  countMonthsSince,
+  countAllTimeMonths,
   listMonthRanges,
 } from '../../domain/insights';
 import { sumBy } from '../../domain/objects';
@@ -31,21 +31,28 @@ async function sumRecurringOnly(transaction, condition, parameters) {
   };
 }
 
-/** Returns the Sent proposals' value in the currency that most of them use, or null without any. */
+/** Returns the Sent proposals' value in the currency that most of them use. Without any, it is a zero with no `currency`. */
 async function getAwaitingValue(transaction) {
   const [mainGroup, ...otherGroups] = await transaction.getAllAsync(
     `SELECT currency, total(total) AS amount FROM proposal WHERE status = 'Sent'
      GROUP BY currency ORDER BY count(*) DESC, max(sentAt) DESC, currency`,
     [],
   );
-  if (!mainGroup) return null;
+  const oneTimeTotal = { amount: mainGroup?.amount ?? 0, billingPeriod: null };
+  if (!mainGroup)
+    return { displayTotals: [oneTimeTotal], otherCurrencyCount: 0 };
+
+  const { displayTotals: recurringTotals } = await sumRecurringOnly(
+    transaction,
+    "status = 'Sent' AND currency = ?",
+    [mainGroup.currency],
+  );
+  const isRecurringOnly = mainGroup.amount === 0 && recurringTotals.length > 0;
   return {
-    ...mainGroup,
-    recurringOnly: await sumRecurringOnly(
-      transaction,
-      "status = 'Sent' AND currency = ?",
-      [mainGroup.currency],
-    ),
+    currency: mainGroup.currency,
+    displayTotals: isRecurringOnly
+      ? recurringTotals
+      : [oneTimeTotal, ...recurringTotals],
     otherCurrencyCount: otherGroups.length,
   };
 }
@@ -69,11 +76,11 @@ export async function getOverview(transaction, today) {
   };
 }
 
-/** Returns `{ currency, firstDecidedAt }` rows, the currency with the most decisions first. */
+/** Returns one row per currency, the one with the most decisions first. */
 function listDecidedCurrencies(transaction) {
   return transaction.getAllAsync(
-    `SELECT currency, min(decidedAt) AS firstDecidedAt FROM proposal
-     WHERE status IN ('Accepted', 'Declined')
+    `SELECT currency, min(decidedAt) AS firstDecidedAt, max(decidedAt) AS lastDecidedAt
+     FROM proposal WHERE status IN ('Accepted', 'Declined')
      GROUP BY currency ORDER BY count(*) DESC, currency`,
     [],
   );
@@ -107,8 +114,10 @@ async function getPeriodFigures(transaction, currency, monthRanges) {
   const wonCount = sumMonths('wonCount');
   const lostCount = sumMonths('lostCount');
   const wonAmount = sumMonths('wonAmount');
+  const decidedCount = wonCount + lostCount;
   return {
     months,
+    decidedCount,
     wonAmount,
     recurringOnly,
     winRate: calculateWinRate(wonCount, lostCount),
@@ -118,7 +127,7 @@ async function getPeriodFigures(transaction, currency, monthRanges) {
     ),
     averageDecisionDays: calculateAverage(
       sumMonths('decisionDays'),
-      wonCount + lostCount,
+      decidedCount,
     ),
   };
 }
@@ -131,12 +140,13 @@ export async function getInsights(transaction, request, { timestamp }) {
   const currencyRows = await listDecidedCurrencies(transaction);
   if (currencyRows.length === 0) return null;
 
-  const { currency, firstDecidedAt } =
+  const currencyRow =
     currencyRows.find(row => row.currency === request.currency) ??
     currencyRows[0];
-  const monthCount =
-    request.monthCount ?? countMonthsSince(firstDecidedAt, timestamp);
-  const monthRanges = listMonthRanges(monthCount, timestamp);
+  const { currency, lastDecidedAt } = currencyRow;
+  const monthRanges = request.monthCount
+    ? listMonthRanges(request.monthCount, timestamp)
+    : listMonthRanges(countAllTimeMonths(currencyRow), lastDecidedAt);
   return {
     currency,
     currencies: currencyRows.map(row => row.currency),

@@ -48,11 +48,6 @@ export default function OverviewCard({ defaultCurrency }) {
             <AmountText variant={figureVariant} color="onSummary">
               {awaiting ?? '–'}
             </AmountText>
-            {awaitingNotes.map(note => (
-              <AppText key={note} variant="caption" color="onSummaryVariant">
-                {note}
-              </AppText>
-            ))}
           </View>
           <Divider isVertical={!isStacked} color="summaryDivider" />
           <View>
@@ -66,6 +61,11 @@ export default function OverviewCard({ defaultCurrency }) {
         </View>
         <Icon icon={ChevronRight} size="sm" color="onSummaryVariant" />
       </View>
+      {awaitingNotes.map(note => (
+        <AppText key={note} variant="caption" color="onSummaryVariant">
+          {note}
+        </AppText>
+      ))}
       {followUps && (
         <AppText variant="label" color="summaryFigure">
           {followUps}

@@ -64,16 +64,16 @@ export default function ProposalCard({ summary, today, ...cardProps }) {
           <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
             {clientName}
           </AppText>
-          <View style={styles.footnotes}>
-            <AppText variant="footnote" color="onSurfaceVariant">
-              {`${summary.number} · ${updatedLabel}`}
-            </AppText>
+          <AppText variant="footnote" color="onSurfaceVariant">
+            {expiryLabel
+              ? `${updatedLabel} · `
+              : `${summary.number} · ${updatedLabel}`}
             {expiryLabel && (
               <AppText variant="badge" color="warning">
                 {expiryLabel}
               </AppText>
             )}
-          </View>
+          </AppText>
         </View>
         <View style={[styles.figures, isStacked && styles.figureRow]}>
           <AmountText>{total}</AmountText>
@@ -90,7 +90,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   texts: { gap: SPACING.xxs },
   textColumn: { flex: 1 },
-  footnotes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   figures: {
     alignItems: 'flex-end',
     justifyContent: 'space-between',

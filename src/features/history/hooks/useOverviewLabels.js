@@ -9,7 +9,7 @@ import { loadOverview } from '../../../store/thunks/insightThunks';
 /** Returns the texts of the summary card. Each is absent until it has loaded, or when it does not apply. */
 export function useOverviewLabels(defaultCurrency) {
   const { t } = useTranslation();
-  const { formatMoney, formatPercent } = useFormatter();
+  const { formatPercent } = useFormatter();
   const { formatDisplayTotals } = useLabels();
   const today = useToday();
   const { data: overview } = useHistoryQuery(
@@ -17,21 +17,21 @@ export function useOverviewLabels(defaultCurrency) {
   );
   if (!overview) return { awaitingNotes: [] };
 
-  function listAwaitingNotes({ currency, recurringOnly, otherCurrencyCount }) {
-    return [
-      recurringOnly.proposalCount > 0 &&
-        `+ ${formatDisplayTotals(recurringOnly.displayTotals, currency)}`,
+  const { awaiting, winRate, followUpCount } = overview;
+  const {
+    currency = defaultCurrency,
+    displayTotals,
+    otherCurrencyCount,
+  } = awaiting;
+  const [mainTotal, ...otherTotals] = displayTotals;
+  return {
+    awaiting: formatDisplayTotals([mainTotal], currency),
+    awaitingNotes: [
+      otherTotals.length > 0 &&
+        `+ ${formatDisplayTotals(otherTotals, currency)}`,
       otherCurrencyCount > 0 &&
         t('history.overview.otherCurrencies', { count: otherCurrencyCount }),
-    ].filter(Boolean);
-  }
-
-  const { awaiting, winRate, followUpCount } = overview;
-  return {
-    awaiting: awaiting
-      ? formatMoney(awaiting.amount, awaiting.currency)
-      : formatMoney(0, defaultCurrency),
-    awaitingNotes: awaiting ? listAwaitingNotes(awaiting) : [],
+    ].filter(Boolean),
     winRate: winRate === null ? null : formatPercent(winRate),
     followUps:
       followUpCount === 0

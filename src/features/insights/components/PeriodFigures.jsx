@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Notice from '../../../components/feedback/Notice';
 import { useLabels } from '../../../components/proposal/useLabels';
+import AppText from '../../../components/text/AppText';
 import InsightTiles from './InsightTiles';
 import WonValueCard from './WonValueCard';
 
 export default function PeriodFigures({ insights }) {
   const { t } = useTranslation();
   const { formatDisplayTotals } = useLabels();
-  const { currency, recurringOnly, winRate } = insights;
+  const { currency, recurringOnly, decidedCount } = insights;
 
-  if (winRate === null) {
+  if (decidedCount === 0) {
     return (
       <EmptyState
         icon={CalendarSearch}
@@ -26,6 +27,9 @@ export default function PeriodFigures({ insights }) {
     <>
       <WonValueCard insights={insights} />
       <InsightTiles insights={insights} />
+      <AppText variant="footnote" color="onSurfaceVariant" align="center">
+        {t('insights.basis', { count: decidedCount, currency })}
+      </AppText>
       {recurringOnly.proposalCount > 0 && (
         <Notice
           tone="neutral"
