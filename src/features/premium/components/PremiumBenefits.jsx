@@ -1,4 +1,4 @@
-import Building from 'lucide-react-native/icons/building';
+import Building from 'lucide-react-native/icons/building-2';
 import Crown from 'lucide-react-native/icons/crown';
 import InfinitySign from 'lucide-react-native/icons/infinity';
 import Lock from 'lucide-react-native/icons/lock';
