@@ -43,9 +43,10 @@ async function copyRowBatch(
      FROM (SELECT ${columnNames} FROM ${name} ${clause})`,
     parameters,
   );
-  const conflictClause = table === issuedNumberTable ? 'OR IGNORE' : '';
+  const insertCommand =
+    table === issuedNumberTable ? 'INSERT OR IGNORE' : 'INSERT';
   await transaction.runAsync(
-    `INSERT ${conflictClause} INTO ${name} (${columnNames})
+    `${insertCommand} INTO ${name} (${columnNames})
      SELECT ${columnNames.map((_name, index) => `value ->> ${index}`)} FROM json_each(?)`,
     [rowsJson],
   );

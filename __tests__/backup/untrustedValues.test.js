@@ -1,0 +1,85 @@
+import { getRecordRules } from '../../src/backup/validation/recordRules';
+import * as tablesByName from '../../src/database/tables';
+import { editBackupDatabase, restoreBytes } from '../support/backupFixtures';
+import { createTestStore } from '../support/storeFixtures';
+
+const MARKUP = '"><script>alert(1)</script>';
+
+async function expectRefusal(sql, cause) {
+  const testStore = await createTestStore();
+
+  const result = restoreBytes(testStore, await editBackupDatabase(sql));
+
+  await expect(result).rejects.toMatchObject({
+    code: 'BACKUP_INVALID_DATA',
+    message: expect.stringContaining(cause),
+  });
+}
+
+test.each([
+  ['companyProfile', 'brandColor', '#000}</style>'],
+  ['companyProfile', 'logoUri', '../database/offerleaf.db'],
+  ['companyProfile', 'logoUri', 'file:///private/a.png'],
+  ['companyProfile', 'currency', 'ZZZ'],
+  ['settings', 'language', 'tlh'],
+  ['settings', 'dateFormat', 'jjjj'],
+  ['proposal', 'updatedAt', '2027-02-30T10:00:00.000Z'],
+  ['proposal', 'clientEmail', 'a@harbor.example,b@harbor.example'],
+  ['proposal', 'title', 'T'.repeat(121)],
+  ['proposal', 'displayTotals', '[]'],
+  ['proposal', 'sections', '[null]'],
+  ['lineItem', 'quantity', '1e3'],
+  ['lineItem', 'discountPct', 'ten'],
+  ['template', 'id', '__proto__'],
+])('refuses %s.%s = %s', (tableName, column, value) =>
+  expectRefusal(
+    `UPDATE ${tableName} SET ${column} = '${value}'`,
+    `table=${tableName}, column=${column}`,
+  ),
+);
+
+test.each([
+  ['decision', 'signature', 'strokes[0][0][0]', MARKUP],
+  ['decision', 'signature', 'strokes[0]', []],
+  ['decision', 'signature', 'signedOn', 'today'],
+  ['decision', 'totals', 'total', MARKUP],
+  ['proposal', 'senderSnapshot', 'logoUri', '../x.png'],
+  ['proposal', 'documentOptions', 'design', MARKUP],
+  ['proposal', 'documentOptions', 'paperSize', 'A0'],
+  ['revision', 'snapshot', 'sender.brandColor', MARKUP],
+  ['revision', 'snapshot', 'sender.logoUri', '../x.png'],
+  ['revision', 'snapshot', 'locale', MARKUP],
+  ['revision', 'snapshot', 'signature', { signerName: 'Maya Okafor' }],
+  ['revision', 'snapshot', 'proposal.lineItems[0].unitPrice', -1],
+  ['template', 'content', 'lineItems', null],
+  ['template', 'content', 'title', { text: 'Website' }],
+])('refuses %s.%s.%s = %j', (tableName, column, path, value) =>
+  expectRefusal(
+    `UPDATE ${tableName} SET ${column} = json_set(${column}, '$.${path}', json('${JSON.stringify(value)}'))`,
+    `table=${tableName}, column=${column}`,
+  ),
+);
+
+test.each([
+  ['foreignKeys', 'DELETE FROM companyProfile'],
+  ['oneSettingsRow', 'DELETE FROM settings'],
+  ['oneDefaultProfile', 'UPDATE companyProfile SET isDefault = 0'],
+  ['uniqueLinePositions', 'UPDATE lineItem SET position = 0'],
+  ['lineAmountLimit', "UPDATE lineItem SET quantity = '99999999999'"],
+  [
+    'consecutiveRevisions',
+    'UPDATE revision SET revisionNumber = revisionNumber + 5',
+  ],
+  ['sentProposalHasRevision', 'DELETE FROM decision; DELETE FROM revision'],
+])('refuses rows that violate %s', (invariant, sql) =>
+  expectRefusal(sql, `invariant=${invariant}`),
+);
+
+test.each(Object.values(tablesByName))(
+  'has a rule for each column of $name',
+  ({ name, columnNames }) => {
+    expect(Object.keys(getRecordRules(name, {})).sort()).toEqual(
+      [...columnNames].sort(),
+    );
+  },
+);
