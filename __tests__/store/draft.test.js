@@ -41,6 +41,22 @@ test('saves a change that was typed during the previous save', async () => {
   expect(await getProposal(proposalId)).toMatchObject({ title: 'Booking app' });
 });
 
+test('saves a value that was typed again while a different one was being saved', async () => {
+  const { getProposal, proposalId, store } = await openNewDraft();
+  const pendingSaves = [];
+  for (const title of ['Booking', 'Booking app']) {
+    store.dispatch(changeDraft({ title }));
+    pendingSaves.push(store.dispatch(saveDraft()));
+    await Promise.resolve();
+  }
+  store.dispatch(changeDraft({ title: 'Booking' }));
+  await Promise.all(pendingSaves);
+
+  await store.dispatch(saveDraft());
+
+  expect(await getProposal(proposalId)).toMatchObject({ title: 'Booking' });
+});
+
 test('does not recalculate the totals when text changes', async () => {
   const { store } = await openNewDraft();
   const totals = selectDraftTotals(store.getState());

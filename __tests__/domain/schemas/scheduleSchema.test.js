@@ -1,0 +1,67 @@
+import { createFormatter } from '../../../src/domain/formatter';
+import { CONTENT_DEFAULTS } from '../../../src/domain/proposal';
+import { findStepIssues } from '../../../src/domain/proposalIssues';
+import {
+  calculateRemainingPercent,
+  toInstallmentFormValues,
+  toInstallments,
+} from '../../../src/domain/schemas/scheduleSchema';
+
+const formatter = createFormatter({ locale: 'de-DE', decimalSeparator: ',' });
+
+test.each([
+  ['33,5', '33.5'],
+  [' 50 % ', '50'],
+  ['5,', '5'],
+  ['', '0'],
+  ['half', '0'],
+  ['-5', '0'],
+  ['150', '0'],
+  ['1,2345', '0'],
+])('stores the typed percentage %j as %j', (text, expectedPercent) => {
+  expect(
+    toInstallments([{ label: 'Deposit', percent: text }], formatter),
+  ).toEqual([{ label: 'Deposit', percent: expectedPercent }]);
+});
+
+test.each([
+  ['33.5', '33,5'],
+  ['0', ''],
+])('shows the stored percentage %j as %j', (percent, expectedText) => {
+  expect(toInstallmentFormValues({ percent }, formatter).percent).toBe(
+    expectedText,
+  );
+});
+
+test.each([
+  [['33.3', '33.3'], '33.4'],
+  [['80', '30'], '0'],
+])(
+  'the percentage that remains after %j is %j',
+  (percents, expectedPercent) => {
+    const installments = percents.map(percent => ({ percent }));
+
+    expect(calculateRemainingPercent(installments)).toBe(expectedPercent);
+  },
+);
+
+test.each([
+  [
+    'no percentage',
+    'required',
+    [
+      { label: 'Deposit', percent: '100' },
+      { label: 'Balance', percent: '0' },
+    ],
+  ],
+  ['a blank label', 'required', [{ label: ' ', percent: '100' }]],
+  [
+    'a label of 201 characters',
+    'tooLong',
+    [{ label: 'x'.repeat(201), percent: '100' }],
+  ],
+])('a row with %s blocks export as %s', (_description, code, installments) => {
+  expect(
+    findStepIssues({ ...CONTENT_DEFAULTS, installments }, 5),
+  ).toMatchObject([{ field: 'installments', code }]);
+});

@@ -1,0 +1,79 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { saveTemplate } from '../../../src/store/slices/librarySlice';
+import { pressButton } from '../../support/controls';
+import { createTestServices, renderApp } from '../../support/renderApp';
+import { createTestStore } from '../../support/storeFixtures';
+import { fillField, renderWizard } from '../../support/wizardScreens';
+
+test('shows the error of an invalid value when the draft is resumed', async () => {
+  await renderWizard({ wizardStep: 2, clientEmail: 'hello@harbor' });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Enter an e-mail address like name@example.com.',
+  );
+});
+
+test('stores a field of only spaces as absent', async () => {
+  const { getStoredProposal } = await renderWizard({
+    wizardStep: 2,
+    clientContact: 'Maya',
+  });
+  await fillField('Contact person', '  ');
+
+  await pressButton('Next');
+
+  expect((await getStoredProposal()).clientContact).toBeNull();
+});
+
+test.each([
+  ['Bullet in Scope', 'Design\n- Build\nLaunch'],
+  ['Subheading in Scope', 'Design\n# Build\nLaunch'],
+])('"%s" marks the cursor’s line', async (buttonName, expectedText) => {
+  const { getStoredProposal } = await renderWizard({
+    wizardStep: 3,
+    scope: 'Design\nBuild\nLaunch',
+  });
+  fireEvent(screen.getByLabelText('Scope'), 'selectionChange', {
+    nativeEvent: { selection: { start: 9, end: 9 } },
+  });
+
+  await pressButton(buttonName);
+  await pressButton('Next');
+
+  expect((await getStoredProposal()).scope).toBe(expectedText);
+});
+
+test('a saved template and a past client reach the share sheet in six taps', async () => {
+  const { addProposal, runThunk, services } =
+    await createTestStore(createTestServices());
+  const { id } = await addProposal({
+    status: 'Sent',
+    clientEmail: 'hello@harbor.example',
+  });
+  await runThunk(saveTemplate({ proposalId: id, name: 'Small site' }));
+  await renderApp(services);
+
+  await pressButton('New proposal');
+  await userEvent.press(
+    await screen.findByRole('radio', { name: /^Small site/ }),
+  );
+  await pressButton('Next');
+  await pressButton(/^Harbor Coffee Co\./);
+  await pressButton('Preview');
+  await screen.findByTestId('pdf-view');
+  await pressButton('Share');
+
+  await waitFor(() =>
+    expect(services.fileSharing.shareFile).toHaveBeenCalled(),
+  );
+  const [{ uri }] = services.fileSharing.shareFile.mock.lastCall;
+  expect(services.pdfPrinter.jobsByUri.get(uri)).toMatchObject({
+    fileName: 'PR-0002.pdf',
+    html: expect.stringContaining('hello@harbor.example'),
+  });
+});
