@@ -14,7 +14,7 @@ test('PDF preview', async ({
     page.getByRole('radio', { name: t(`preview.designs.${design}`) }).tap();
 
   await openApp({ isDemo: true });
-  await openProposal(page, 'Booking app');
+  await openProposal({ page }, 'Booking app');
   await captureScreen('detail-draft');
 
   await tapButton(page, t('detail.actions.preview'));

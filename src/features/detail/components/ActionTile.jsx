@@ -1,25 +1,35 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import Card from '../../../components/layout/Card';
 import AppText from '../../../components/text/AppText';
 import Icon from '../../../components/text/Icon';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 
+// In points, at the default text size.
+const MIN_FOUR_COLUMN_WIDTH = 360;
+
+/** Takes a quarter of a wrapping row, or half of it when the labels need the room. */
 export default function ActionTile({ icon, label, isLoading, onPress }) {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const hasFourColumns = width / fontScale >= MIN_FOUR_COLUMN_WIDTH;
   return (
     <Card
       aria-label={label}
       isLoading={isLoading}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis: hasFourColumns ? '20%' : '40%' }]}
     >
       {isLoading ? (
         <ActivityIndicator color={colors.onSurface} />
       ) : (
         <Icon icon={icon} />
       )}
-      <AppText variant="badge" align="center">
+      <AppText adjustsFontSizeToFit numberOfLines={1} variant="badge">
         {label}
       </AppText>
     </Card>
@@ -28,13 +38,10 @@ export default function ActionTile({ icon, label, isLoading, onPress }) {
 
 const styles = StyleSheet.create({
   tile: {
-    // Equal widths at 390 pt. A longer label widens its tile instead of breaking.
-    minWidth: 82,
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
     paddingVertical: SPACING.md,
   },
 });

@@ -14,7 +14,6 @@ import { useExportRequirements } from '../hooks/useExportRequirements';
 import { useShareExport } from '../hooks/useShareExport';
 import ActionTile from './ActionTile';
 
-/** Four tiles in one row, or in two rows of two when their labels need the room. */
 export default function ProposalActions({ proposal }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,42 +28,32 @@ export default function ProposalActions({ proposal }) {
 
   return (
     <View style={styles.row}>
-      <View style={styles.pair}>
-        <ActionTile
-          icon={Pencil}
-          label={t('common.edit')}
-          onPress={requestEdit}
-        />
-        <ActionTile
-          icon={FileText}
-          label={t('detail.actions.preview')}
-          onPress={() => runIfExportable(openPreview)}
-        />
-      </View>
-      <View style={styles.pair}>
-        <ActionTile
-          icon={Share}
-          label={t('detail.actions.share')}
-          isLoading={isSharing}
-          onPress={() => runIfExportable(shareProposal)}
-        />
-        <ActionTile
-          icon={Copy}
-          label={t('common.duplicate')}
-          isLoading={isDuplicating}
-          onPress={() => requestDuplicate(proposal.id)}
-        />
-      </View>
+      <ActionTile
+        icon={Pencil}
+        label={t('common.edit')}
+        onPress={requestEdit}
+      />
+      <ActionTile
+        icon={FileText}
+        label={t('detail.actions.preview')}
+        onPress={() => runIfExportable(openPreview)}
+      />
+      <ActionTile
+        icon={Share}
+        label={t('detail.actions.share')}
+        isLoading={isSharing}
+        onPress={() => runIfExportable(shareProposal)}
+      />
+      <ActionTile
+        icon={Copy}
+        label={t('common.duplicate')}
+        isLoading={isDuplicating}
+        onPress={() => requestDuplicate(proposal.id)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  pair: {
-    maxWidth: '100%',
-    flexGrow: 1,
-    flexDirection: 'row',
-    gap: SPACING.sm,
-  },
 });

@@ -86,7 +86,7 @@ export default function ProposalSummary({
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  client: { flex: 1 },
+  client: { flex: 1, minWidth: 0 },
   divider: { marginVertical: SPACING.sm },
   fields: {
     flexDirection: 'row',

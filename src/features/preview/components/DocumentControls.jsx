@@ -15,6 +15,7 @@ export default function DocumentControls({ options, onChange }) {
     <View style={styles.row}>
       <View style={styles.designs}>
         <ChipGroup
+          isScrollable
           label={t('preview.design')}
           options={DESIGN_NAMES.map(value => ({
             value,
@@ -42,5 +43,5 @@ export default function DocumentControls({ options, onChange }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  designs: { flex: 1 },
+  designs: { flex: 1, overflow: 'hidden' },
 });

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +54,6 @@ export default function SigningFlow({ proposalId, snapshot }) {
         onBack={() => setStep('review')}
         footer={
           <Button
-            icon={Check}
             label={t('detail.signing.accept')}
             isLoading={isSaving}
             onPress={() => submitSignature()}
