@@ -3,6 +3,7 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createDeviceServices } from '../../src/services/createDeviceServices';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-pdf', () => 'Pdf');

@@ -13,9 +13,14 @@ export default function BrowserPdfView({ uri, onLoad, onPageChange, style }) {
   const scale = Math.max(viewWidth - 2 * PAGE_GAP, 0) / pageWidth;
   useLoadNotification({ uri, pageCount, onLoad });
 
-  function handleScroll({ nativeEvent: { contentOffset } }) {
+  function handleScroll({ nativeEvent }) {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const scrollRange = Math.max(
+      contentSize.height - layoutMeasurement.height,
+      1,
+    );
     onPageChange?.(
-      1 + Math.round(contentOffset.y / (pageHeight * scale + PAGE_GAP)),
+      1 + Math.round((contentOffset.y / scrollRange) * (pageCount - 1)),
     );
   }
 

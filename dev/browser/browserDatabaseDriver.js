@@ -10,7 +10,16 @@ export function createBrowserDatabaseDriver(storageName) {
   const getArchiveCount = () => Number(localStorage.getItem(storageKey));
 
   return {
-    open: () => openDatabaseAsync(`${storageName}-${getArchiveCount()}.db`),
+    async open() {
+      const connection = await openDatabaseAsync(
+        `${storageName}-${getArchiveCount()}.db`,
+      );
+      // Browser file access is slow, and without shared memory WAL needs an exclusive lock.
+      await connection.execAsync(
+        'PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF',
+      );
+      return connection;
+    },
     serialize: serializeDatabase,
     deserialize: deserializeDatabase,
     async archive() {

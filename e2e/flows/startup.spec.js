@@ -27,3 +27,23 @@ test('keeps the demo logo after a restart', async ({
     await evaluateServices(({ logoStorage }) => logoStorage.listLogos()),
   ).toEqual(['northline.png']);
 });
+
+test('keeps a committed write after a restart', async ({
+  openApp,
+  evaluateServices,
+}) => {
+  const runQuery = sql =>
+    evaluateServices(
+      async ({ databaseDriver }, statement) =>
+        (await databaseDriver.open()).getAllAsync(statement),
+      sql,
+    );
+  await openApp();
+  await runQuery("INSERT INTO issuedNumber VALUES ('PR-0001')");
+
+  await openApp();
+
+  expect(await runQuery('SELECT number FROM issuedNumber')).toEqual([
+    { number: 'PR-0001' },
+  ]);
+});

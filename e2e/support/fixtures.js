@@ -42,7 +42,9 @@ export const test = baseTest.extend({
       errorMessages.push(error.stack || error.message),
     );
     page.on('console', message => {
-      if (message.type() === 'error') errorMessages.push(message.text());
+      if (message.type() === 'error') {
+        errorMessages.push(`${message.text()} (${message.location().url})`);
+      }
     });
     // Left unconnected, a dev server's sockets cannot reload the page mid-test.
     await page.routeWebSocket(/\/(hot|message)\b/, () => {});
