@@ -11,7 +11,13 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 const getRecordId = record => record.id;
 
 /** A virtualized ListGroup: each row draws its part of the card. */
-export default function CardList({ title, records, renderRow, bottomPadding }) {
+export default function CardList({
+  ref,
+  title,
+  records,
+  renderRow,
+  bottomPadding,
+}) {
   const styles = useStyles();
 
   const renderItem = ({ item, index }) => (
@@ -29,6 +35,7 @@ export default function CardList({ title, records, renderRow, bottomPadding }) {
 
   return (
     <FlashList
+      ref={ref}
       data={records}
       renderItem={renderItem}
       keyExtractor={getRecordId}

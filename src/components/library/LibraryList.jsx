@@ -1,7 +1,7 @@
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import List from 'lucide-react-native/icons/list';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import EmptyState from '../feedback/EmptyState';
@@ -20,6 +20,12 @@ export default function LibraryList({ listName, list, ...cardListProps }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = useLibrarySearch(listName, list.records, query);
+  const listRef = useRef(null);
+
+  function changeQuery(nextQuery) {
+    setQuery(nextQuery);
+    listRef.current?.scrollToTop({ animated: false });
+  }
 
   if (list.hasFailed) {
     return (
@@ -51,10 +57,11 @@ export default function LibraryList({ listName, list, ...cardListProps }) {
       <SearchField
         placeholder={t(`library.${listName}.search`)}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
       />
       {matches.length > 0 && (
         <CardList
+          ref={listRef}
           title={t(`library.${listName}.count`, { count: matches.length })}
           records={matches}
           {...cardListProps}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../../components/buttons/Button';
 import Notice from '../../../../components/feedback/Notice';
+import { useDiscardConfirmation } from '../../../../components/feedback/useDiscardConfirmation';
 import CheckboxRow from '../../../../components/forms/CheckboxRow';
 import Sheet from '../../../../components/layout/Sheet';
 import LibraryList from '../../../../components/library/LibraryList';
@@ -17,19 +18,24 @@ export default function PastItemsSheet({
   onClose,
 }) {
   const { t } = useTranslation();
+  const confirmDiscard = useDiscardConfirmation();
   const { list, toSuggestion, getRowProps } = usePastItems(
     currency,
     pricesIncludeTax,
   );
   const [checkedRecords, setCheckedRecords] = useState([]);
-  const count = checkedRecords.length;
-  const isAtLimit = count >= maxCount;
+  const checkedCount = checkedRecords.length;
+  const isAtLimit = checkedCount >= maxCount;
+
+  async function requestClose() {
+    if (checkedCount === 0 || (await confirmDiscard())) onClose();
+  }
 
   function renderRow(record) {
     const otherRecords = checkedRecords.filter(
       ({ matchKey }) => matchKey !== record.matchKey,
     );
-    const isChecked = otherRecords.length < count;
+    const isChecked = otherRecords.length < checkedCount;
     return (
       <CheckboxRow
         {...getRowProps(record)}
@@ -56,11 +62,11 @@ export default function PastItemsSheet({
       )}
       <Button
         label={
-          count > 0
-            ? t('library.pastItems.add', { count })
+          checkedCount > 0
+            ? t('library.pastItems.add', { count: checkedCount })
             : t('library.pastItems.select')
         }
-        isDisabled={count === 0}
+        isDisabled={checkedCount === 0}
         onPress={() => onAdd(checkedRecords.map(toSuggestion))}
       />
     </>
@@ -71,7 +77,7 @@ export default function PastItemsSheet({
       hasList
       title={t('library.pastItems.title')}
       footer={list.records.length > 0 && footer}
-      onClose={onClose}
+      onClose={requestClose}
     >
       <LibraryList listName="lineItems" list={list} renderRow={renderRow} />
     </Sheet>
