@@ -12,8 +12,8 @@ export async function renderHistory(entries) {
 /** Returns the proposal number of each history row. */
 export function listRowNumbers() {
   return screen
-    .queryAllByText(/^PR-\d+ · /)
-    .map(text => text.props.children.split(' · ')[0]);
+    .queryAllByRole('button', { name: /, PR-\d+, / })
+    .map(row => row.props.accessibilityLabel.match(/PR-\d+/)[0]);
 }
 
 /** Runs a row's swipe action as a screen reader does. */

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { STATUS } from '../../../src/domain/status';
+import { selectSummaries } from '../../../src/store/slices/historySlice';
 import { pressButton } from '../../support/controls';
 import { renderHistory, runRowAction } from '../../support/historyScreen';
 
@@ -31,6 +32,17 @@ test('the figures follow a deletion', async () => {
   await pressButton('Delete');
 
   expect(await findButton('Insights, Awaiting reply £50.00')).toBeOnTheScreen();
+});
+
+test('a write does not rebuild the list while the history is covered', async () => {
+  await renderHistory([{}]);
+  await pressButton(/^Website redesign/);
+  selectSummaries.resetRecomputations();
+
+  await pressButton('Mark accepted');
+
+  expect(screen.queryByRole('button', { name: 'Mark accepted' })).toBeNull();
+  expect(selectSummaries.recomputations()).toBe(0);
 });
 
 test('a change on another screen shows after going back', async () => {

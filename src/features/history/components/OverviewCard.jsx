@@ -14,15 +14,17 @@ import { useOverviewLabels } from '../hooks/useOverviewLabels';
 
 // The window width at which the two figures fit side by side at full size.
 const FULL_SIZE_WIDTH = 375;
+const MAX_INLINE_AMOUNT_LENGTH = 16;
 
 /** `defaultCurrency` is the currency of the zero that shows while nothing awaits a reply. */
 export default function OverviewCard({ defaultCurrency }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isStacked = useIsNarrow();
   const figureVariant = useIsNarrow(FULL_SIZE_WIDTH) ? 'title' : 'largeTitle';
   const { awaiting, awaitingNotes, winRate, followUps } =
     useOverviewLabels(defaultCurrency);
+  const isStacked =
+    useIsNarrow() || awaiting?.length > MAX_INLINE_AMOUNT_LENGTH;
   const accessibleName = [
     t('insights.title'),
     awaiting && `${t('history.overview.awaiting')} ${awaiting}`,
