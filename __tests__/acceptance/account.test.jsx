@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import {
   createAccount,
   createAccountAtFreeLimit,
@@ -6,6 +6,7 @@ import {
 } from '../support/accountFixtures';
 import { pressButton } from '../support/controls';
 import { dumpDatabase } from '../support/databaseFaults';
+import { runRowAction } from '../support/historyScreen';
 import { renderApp } from '../support/renderApp';
 
 test('free proposal limit: opens the paywall at three proposals, and creates one after a deletion', async () => {
@@ -18,11 +19,7 @@ test('free proposal limit: opens the paywall at three proposals, and creates one
   ).toBeOnTheScreen();
 
   await pressButton('Close');
-  fireEvent(
-    screen.getByRole('button', { name: /^Website/ }),
-    'accessibilityAction',
-    { nativeEvent: { actionName: 'delete' } },
-  );
+  await runRowAction(/^Website/, 'Delete');
   await pressButton('Delete');
   await screen.findByText('PR-0001 deleted');
   await pressButton('New proposal');

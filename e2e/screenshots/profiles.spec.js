@@ -68,5 +68,6 @@ test('first profile', async ({
 
   await getButton(page, t('common.save')).tap();
   await expect(page.getByText(t('profiles.edit.saved'))).toBeVisible();
+  await expect(page.getByText(t('profiles.edit.saved'))).not.toBeInViewport();
   await captureScreen('profiles-long-name');
 });

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderAppAtFreeLimit } from '../../support/accountFixtures';
 import { pressButton } from '../../support/controls';
+import { runRowAction } from '../../support/historyScreen';
 
 test('resumes New proposal after a purchase', async () => {
   await renderAppAtFreeLimit();
@@ -15,12 +16,7 @@ test('resumes New proposal after a purchase', async () => {
 
 test('resumes Duplicate from a history row after a purchase', async () => {
   await renderAppAtFreeLimit();
-  fireEvent(
-    await screen.findByRole('button', { name: /^Website/ }),
-    'accessibilityAction',
-    { nativeEvent: { actionName: 'duplicate' } },
-  );
-  await screen.findByRole('radio', { name: /^Yearly/ });
+  await runRowAction(/^Website/, 'Duplicate');
 
   await pressButton('Purchase');
 

@@ -8,10 +8,7 @@ import {
   saveProfile,
 } from '../../support/profileScreens';
 import { triggerSystemBack } from '../../support/systemEvents';
-
-function fillField(label, text) {
-  return userEvent.paste(screen.getByLabelText(label), text);
-}
+import { fillField } from '../../support/wizardScreens';
 
 describe('saving', () => {
   test('lists a first profile as the default, in the currency of the region', async () => {
@@ -36,6 +33,7 @@ describe('saving', () => {
     expect(
       await screen.findByRole('alert', { name: 'Fill in this field.' }),
     ).toBeOnTheScreen();
+    expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
   });
 
   test('stores the text of each input in its own column', async () => {

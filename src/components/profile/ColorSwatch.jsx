@@ -27,7 +27,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.fieldOutline,
     borderRadius: RADIUS.input,
   },
 }));

@@ -1,5 +1,5 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -45,7 +45,7 @@ export default function LogoField({ control }) {
         />
         {hasLogo && (
           <IconButton
-            icon={Trash}
+            icon={X}
             label={t('profiles.logo.remove')}
             onPress={removeLogo}
           />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
@@ -6,8 +7,9 @@ import SummaryCard from '../../../components/layout/SummaryCard';
 import AppText from '../../../components/text/AppText';
 import { SPACING } from '../../../theme/metrics';
 
-/** `sections` are `{ heading, body }` entries. */
-export default function LegalDocument({ title, summary, sections }) {
+/** Each of `sectionKeys` is a translation key with a `heading` and a `body` under it. */
+export default function LegalDocument({ title, summary, sectionKeys }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen title={title} onBack={navigation.goBack}>
@@ -17,12 +19,14 @@ export default function LegalDocument({ title, summary, sections }) {
             {summary}
           </AppText>
         </SummaryCard>
-        {sections.map(({ heading, body }) => (
-          <View key={heading} style={styles.section}>
+        {sectionKeys.map(sectionKey => (
+          <View key={sectionKey} style={styles.section}>
             <AppText role="heading" variant="bodyStrong">
-              {heading}
+              {t(`${sectionKey}.heading`)}
             </AppText>
-            <AppText color="onSurfaceVariant">{body}</AppText>
+            <AppText color="onSurfaceVariant">
+              {t(`${sectionKey}.body`)}
+            </AppText>
           </View>
         ))}
       </ScrollBody>

@@ -2,14 +2,15 @@ import { useFocusEffect } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/buttons/Button';
 import Notice from '../../../components/feedback/Notice';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
-import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { useRestorePremium } from '../../../hooks/useRestorePremium';
 import { selectIsPremium } from '../../../store/slices/settingsSlice';
+import { SPACING } from '../../../theme/metrics';
 import PackageList from '../components/PackageList';
 import PremiumBenefits from '../components/PremiumBenefits';
 import PurchaseTerms from '../components/PurchaseTerms';
@@ -17,7 +18,6 @@ import { usePurchase } from '../hooks/usePurchase';
 
 export default function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const isPremium = useSelector(selectIsPremium);
   const purchase = usePurchase();
   const [requestRestore, isRestoring] = useRestorePremium();
@@ -28,25 +28,6 @@ export default function PaywallScreen({ navigation, route }) {
     useCallback(() => {
       if (isPremium) navigation.goBack();
     }, [isPremium, navigation]),
-  );
-
-  const purchaseControls = (
-    <>
-      {purchase.isAwaitingApproval && (
-        <Notice
-          tone="warning"
-          icon={Clock}
-          message={t('premium.paywall.pending')}
-        />
-      )}
-      <Button
-        label={t('premium.paywall.purchase')}
-        isLoading={purchase.isPurchasing}
-        isDisabled={!purchase.packages || isRestoring}
-        onPress={purchase.requestPurchase}
-      />
-      <PurchaseTerms selectedPackage={purchase.selectedPackage} />
-    </>
   );
 
   return (
@@ -62,8 +43,6 @@ export default function PaywallScreen({ navigation, route }) {
           onPress={requestRestore}
         />
       }
-      // At large text sizes, a fixed footer would cover most of the screen.
-      footer={!isNarrow && purchaseControls}
     >
       <ScrollBody>
         <PremiumBenefits recordType={route.params?.recordType} />
@@ -73,8 +52,32 @@ export default function PaywallScreen({ navigation, route }) {
           isDisabled={purchase.isPurchasing}
           onSelect={purchase.selectPackage}
         />
-        {isNarrow && purchaseControls}
+        {/* A fixed footer would show Purchase before the prices on a small screen. */}
+        <View style={styles.purchaseControls}>
+          {purchase.isAwaitingApproval && (
+            <Notice
+              tone="warning"
+              icon={Clock}
+              message={t('premium.paywall.pending')}
+            />
+          )}
+          <Button
+            label={t('premium.paywall.purchase')}
+            isLoading={purchase.isPurchasing}
+            isDisabled={!purchase.packages || isRestoring}
+            onPress={purchase.requestPurchase}
+          />
+          <PurchaseTerms selectedPackage={purchase.selectedPackage} />
+        </View>
       </ScrollBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  purchaseControls: {
+    marginTop: 'auto',
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+  },
+});

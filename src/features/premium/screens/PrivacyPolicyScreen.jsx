@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import LegalDocument from '../components/LegalDocument';
 
-const SECTION_KEYS = ['storage', 'sharing', 'photos', 'purchases', 'deletion'];
+const SECTION_KEYS = [
+  'premium.privacy.storage',
+  'premium.privacy.sharing',
+  'premium.privacy.photos',
+  'premium.privacy.purchases',
+  'premium.privacy.deletion',
+];
 
 export default function PrivacyPolicyScreen() {
   const { t } = useTranslation();
@@ -9,10 +15,7 @@ export default function PrivacyPolicyScreen() {
     <LegalDocument
       title={t('premium.privacy.title')}
       summary={t('premium.privacy.summary')}
-      sections={SECTION_KEYS.map(sectionKey => ({
-        heading: t(`premium.privacy.${sectionKey}.heading`),
-        body: t(`premium.privacy.${sectionKey}.body`),
-      }))}
+      sectionKeys={SECTION_KEYS}
     />
   );
 }

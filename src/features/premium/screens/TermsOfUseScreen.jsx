@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import LegalDocument from '../components/LegalDocument';
 
-const SECTION_KEYS = ['plans', 'renewal', 'cancellation', 'content', 'backups'];
+const SECTION_KEYS = [
+  'premium.terms.plans',
+  'premium.terms.renewal',
+  'premium.terms.cancellation',
+  'premium.terms.content',
+  'premium.terms.backups',
+];
 
 export default function TermsOfUseScreen() {
   const { t } = useTranslation();
@@ -9,10 +15,7 @@ export default function TermsOfUseScreen() {
     <LegalDocument
       title={t('premium.terms.title')}
       summary={t('premium.terms.summary')}
-      sections={SECTION_KEYS.map(sectionKey => ({
-        heading: t(`premium.terms.${sectionKey}.heading`),
-        body: t(`premium.terms.${sectionKey}.body`),
-      }))}
+      sectionKeys={SECTION_KEYS}
     />
   );
 }

@@ -2,7 +2,10 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/buttons/Button';
-import { showSuccessToast } from '../../../components/feedback/toasts';
+import {
+  showErrorToast,
+  showSuccessToast,
+} from '../../../components/feedback/toasts';
 import SwitchField from '../../../components/forms/SwitchField';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
@@ -34,6 +37,11 @@ export default function ProfileEditScreen({ navigation, route }) {
     showSuccessToast(t('profiles.edit.saved'));
   }
 
+  // An invalid field that already has the focus is not scrolled back into view.
+  function handleInvalid() {
+    showErrorToast(t('profiles.edit.invalid'));
+  }
+
   return (
     <Screen
       title={profileId ? t('profiles.edit.title') : t('profiles.edit.newTitle')}
@@ -47,7 +55,7 @@ export default function ProfileEditScreen({ navigation, route }) {
         <Button
           label={t('common.save')}
           isLoading={isSaving}
-          onPress={() => form.handleSubmit(saveProfile)()}
+          onPress={() => form.handleSubmit(saveProfile, handleInvalid)()}
         />
       }
     >
