@@ -7,6 +7,7 @@ import { useThunkQuery } from '../../../hooks/useThunkQuery';
 import { loadDraft } from '../../../store/slices/draftSlice';
 import Wizard from '../components/Wizard';
 
+/** The route params are `{ proposalId, step, showTemplates }`. Without an id it starts a new proposal. */
 export default function WizardScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { error, isLoading, retry } = useThunkQuery(loadDraft, route.params);
