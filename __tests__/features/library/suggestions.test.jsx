@@ -1,0 +1,165 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../support/controls';
+import { createLibraryStore } from '../../support/libraryFixtures';
+import { editDraft } from '../../support/libraryScreens';
+import { createTestServices } from '../../support/renderApp';
+import { renderItemsStep } from '../../support/renderItemsStep';
+import { createLineItem } from '../../support/storeFixtures';
+import { fillField } from '../../support/wizardScreens';
+
+const FERN_BIKES = {
+  clientName: 'Fern Bikes',
+  clientContact: 'Tom Whitlock',
+  clientEmail: 'office@fern.example',
+  clientAddress: '52 Canal Road',
+  clientPhone: '01904 496000',
+  clientTaxId: 'GB 000 0000 00',
+};
+
+const HOSTING = {
+  description: 'Hosting',
+  details: 'Daily backups',
+  unit: 'sites',
+  unitPrice: 4500,
+  billingPeriod: 'month',
+};
+
+let library;
+
+beforeEach(async () => {
+  library = await createLibraryStore(createTestServices());
+  await library.addToLibrary({
+    ...FERN_BIKES,
+    lineItems: [createLineItem(HOSTING)],
+  });
+  await library.addToLibrary({ clientName: 'Café Müller' });
+});
+
+function createNumberedLines(lineCount) {
+  return Array.from({ length: lineCount }, (_value, index) =>
+    createLineItem({ description: `Part ${index}` }),
+  );
+}
+
+describe('clients', () => {
+  async function openClientStep() {
+    const wizard = await editDraft(library, { clientName: '' });
+    await pressButton('Next');
+    await screen.findByText('Recent clients');
+    return wizard;
+  }
+
+  test('one tap on a recent client fills in every client field', async () => {
+    const { getStoredProposal } = await openClientStep();
+
+    await pressButton('Fern Bikes, office@fern.example');
+    await pressButton('Next');
+
+    await screen.findByLabelText('Introduction');
+    expect(await getStoredProposal()).toMatchObject(FERN_BIKES);
+  });
+
+  test('typing narrows them down, whatever the accents and word order', async () => {
+    await openClientStep();
+
+    await fillField('Client name', 'muller caf');
+
+    expect(screen.getByText('Café Müller')).toBeOnTheScreen();
+    expect(screen.queryByText('Fern Bikes')).toBeNull();
+  });
+});
+
+describe('the item editor', () => {
+  async function addSuggestedHosting() {
+    await pressButton('Add item');
+    await fillField('Description', 'host');
+    await pressButton(/^Hosting/);
+    await pressButton('Done');
+  }
+
+  test('fills in the details, unit and price of a past item', async () => {
+    const { getDraft } = await renderItemsStep({ currency: 'GBP' }, library);
+
+    await addSuggestedHosting();
+
+    expect(getDraft().lineItems).toMatchObject([HOSTING]);
+  });
+
+  test.each([{ currency: 'EUR' }, { currency: 'GBP', pricesIncludeTax: true }])(
+    'leaves out the price for a proposal with %j',
+    async pricing => {
+      const { getDraft } = await renderItemsStep(pricing, library);
+
+      await addSuggestedHosting();
+
+      expect(getDraft().lineItems).toMatchObject([
+        { ...HOSTING, unitPrice: 0 },
+      ]);
+    },
+  );
+
+  test('finds an item behind 500 newer ones', async () => {
+    await library.addToLibrary({ lineItems: createNumberedLines(500) });
+    const { listLineValues } = await renderItemsStep({}, library);
+
+    await addSuggestedHosting();
+
+    expect(listLineValues('description')).toEqual(['Hosting']);
+  });
+});
+
+describe('Add from past items', () => {
+  const findCheckbox = name => screen.findByRole('checkbox', { name });
+
+  async function openPastItems(content) {
+    const step = await renderItemsStep(
+      { currency: 'GBP', ...content },
+      library,
+    );
+    await pressButton('More actions');
+    await pressButton('Add from past items');
+    return step;
+  }
+
+  test('adds several items in the order in which they were checked', async () => {
+    const { getDraft } = await openPastItems();
+
+    await userEvent.press(await findCheckbox(/^Hosting/));
+    await userEvent.press(await findCheckbox(/^Design/));
+    await pressButton('Add 2 items');
+
+    expect(getDraft().lineItems).toMatchObject([
+      HOSTING,
+      { description: 'Design', unitPrice: 10000 },
+    ]);
+  });
+
+  test('keeps an item checked while a search hides it', async () => {
+    await openPastItems();
+    await userEvent.press(await findCheckbox(/^Hosting/));
+
+    await fillField('Search items', 'design');
+
+    expect(screen.getByRole('button', { name: 'Add 1 item' })).toBeEnabled();
+  });
+
+  test('asks before closing with checked items', async () => {
+    await openPastItems();
+    await userEvent.press(await findCheckbox(/^Hosting/));
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('stops at the line limit', async () => {
+    await openPastItems({ lineItems: createNumberedLines(499) });
+
+    await userEvent.press(await findCheckbox(/^Hosting/));
+
+    expect(await findCheckbox(/^Design/)).toBeDisabled();
+    expect(
+      screen.getByText('A proposal holds at most 500 items.'),
+    ).toBeOnTheScreen();
+  });
+});
