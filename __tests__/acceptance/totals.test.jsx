@@ -4,7 +4,7 @@ import { createTestServices, renderApp } from '../support/renderApp';
 import { addItem, fillFields } from '../support/renderItemsStep';
 import { createTestStore } from '../support/storeFixtures';
 
-test('shows the subtotal, tax and total of two lines at 20% tax', async () => {
+test('3. two lines at 20% tax give the subtotal, tax and total', async () => {
   const { services, addProfile } = await createTestStore(createTestServices());
   await addProfile({ defaultTaxRate: '20' });
   await renderApp(services);

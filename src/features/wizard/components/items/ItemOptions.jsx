@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import ChoiceField from '../../../../components/forms/ChoiceField';
+import BillingPeriodField from '../../../../components/forms/BillingPeriodField';
 import MoreOptions from '../../../../components/forms/MoreOptions';
 import SelectField from '../../../../components/forms/SelectField';
 import SwitchField from '../../../../components/forms/SwitchField';
@@ -49,15 +49,7 @@ export default function ItemOptions({ lineItem }) {
         />
       )}
       <LineTaxFields lineItem={lineItem} />
-      <ChoiceField
-        name="billingPeriod"
-        label={t('items.fields.billingPeriod')}
-        options={[
-          { value: null, label: t('items.billing.oneTime') },
-          { value: 'month', label: t('items.billing.month') },
-          { value: 'year', label: t('items.billing.year') },
-        ]}
-      />
+      <BillingPeriodField />
       <SwitchField
         name="isOptional"
         label={t('items.fields.isOptional')}
