@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
@@ -7,9 +6,8 @@ import SummaryCard from '../../../components/layout/SummaryCard';
 import AppText from '../../../components/text/AppText';
 import { SPACING } from '../../../theme/metrics';
 
-/** Each of `sectionKeys` is a translation key with a `heading` and a `body` under it. */
-export default function LegalDocument({ title, summary, sectionKeys }) {
-  const { t } = useTranslation();
+/** `sections` are `{ heading, body }` entries. */
+export default function LegalDocument({ title, summary, sections }) {
   const navigation = useNavigation();
   return (
     <Screen title={title} onBack={navigation.goBack}>
@@ -19,14 +17,12 @@ export default function LegalDocument({ title, summary, sectionKeys }) {
             {summary}
           </AppText>
         </SummaryCard>
-        {sectionKeys.map(sectionKey => (
-          <View key={sectionKey} style={styles.section}>
+        {sections.map(({ heading, body }) => (
+          <View key={heading} style={styles.section}>
             <AppText role="heading" variant="bodyStrong">
-              {t(`${sectionKey}.heading`)}
+              {heading}
             </AppText>
-            <AppText color="onSurfaceVariant">
-              {t(`${sectionKey}.body`)}
-            </AppText>
+            <AppText color="onSurfaceVariant">{body}</AppText>
           </View>
         ))}
       </ScrollBody>

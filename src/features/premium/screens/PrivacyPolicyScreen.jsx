@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import LegalDocument from '../components/LegalDocument';
 
-const SECTION_KEYS = [
-  'premium.privacy.storage',
-  'premium.privacy.sharing',
-  'premium.privacy.photos',
-  'premium.privacy.purchases',
-  'premium.privacy.deletion',
-];
+const SECTION_KEYS = ['storage', 'sharing', 'photos', 'purchases', 'deletion'];
 
 export default function PrivacyPolicyScreen() {
   const { t } = useTranslation();
@@ -15,7 +9,10 @@ export default function PrivacyPolicyScreen() {
     <LegalDocument
       title={t('premium.privacy.title')}
       summary={t('premium.privacy.summary')}
-      sectionKeys={SECTION_KEYS}
+      sections={SECTION_KEYS.map(sectionKey => ({
+        heading: t(`premium.privacy.${sectionKey}.heading`),
+        body: t(`premium.privacy.${sectionKey}.body`),
+      }))}
     />
   );
 }

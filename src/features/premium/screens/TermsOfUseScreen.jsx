@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import LegalDocument from '../components/LegalDocument';
 
-const SECTION_KEYS = [
-  'premium.terms.plans',
-  'premium.terms.renewal',
-  'premium.terms.cancellation',
-  'premium.terms.content',
-  'premium.terms.backups',
-];
+const SECTION_KEYS = ['plans', 'renewal', 'cancellation', 'content', 'backups'];
 
 export default function TermsOfUseScreen() {
   const { t } = useTranslation();
@@ -15,7 +9,10 @@ export default function TermsOfUseScreen() {
     <LegalDocument
       title={t('premium.terms.title')}
       summary={t('premium.terms.summary')}
-      sectionKeys={SECTION_KEYS}
+      sections={SECTION_KEYS.map(sectionKey => ({
+        heading: t(`premium.terms.${sectionKey}.heading`),
+        body: t(`premium.terms.${sectionKey}.body`),
+      }))}
     />
   );
 }
