@@ -1,4 +1,5 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { Inflate } from 'fflate';
 import { AppError, ERROR_CODES } from '../../domain/errors';
 import { findDataOffset } from './zipDirectory';
 
@@ -18,32 +19,37 @@ function assertSupported({ path, isEncrypted, compressionMethod }) {
   }
 }
 
+function createDecoder({ compressionMethod }, onChunk) {
+  return compressionMethod === COMPRESSION_METHODS.DEFLATE
+    ? new Inflate(onChunk)
+    : { push: onChunk };
+}
+
 /** Returns the bytes of an entry of `listZipEntries`, verified against its declared size and CRC-32. */
 export async function readZipEntry(file, entry, reportProgress) {
   assertSupported(entry);
-  const { path, size, compressedSize, compressionMethod, crc } = entry;
+  const { path, size, compressedSize, crc } = entry;
   const dataOffset = await findDataOffset(file, entry);
 
   const bytes = new Uint8Array(size);
-  // This stream counts the size and the CRC-32 of what passes through it.
-  const output = new ZipPassThrough(path);
-  // `set` throws as soon as the data exceeds the declared size.
-  output.ondata = (_error, chunk) =>
-    bytes.set(chunk, output.size - chunk.length);
-  const input =
-    compressionMethod === COMPRESSION_METHODS.DEFLATE
-      ? new Inflate((chunk, isFinal) => output.push(chunk, isFinal))
-      : output;
+  let actualSize = 0;
+  let actualCrc = 0;
+  const decoder = createDecoder(entry, chunk => {
+    // Throws as soon as the data exceeds the declared size.
+    bytes.set(chunk, actualSize);
+    actualSize += chunk.length;
+    actualCrc = CRC32.buf(chunk, actualCrc);
+  });
 
   for (let start = 0; start < compressedSize; start += CHUNK_SIZE) {
     const end = Math.min(start + CHUNK_SIZE, compressedSize);
     const chunk = await file.read(dataOffset + start, end - start);
-    input.push(chunk, end === compressedSize);
+    decoder.push(chunk, end === compressedSize);
     await reportProgress?.(end / compressedSize);
   }
 
-  // fflate's CRC-32 is a signed integer.
-  if (output.size !== size || output.crc >>> 0 !== crc) {
+  // `CRC32.buf` returns a signed integer.
+  if (actualSize !== size || actualCrc >>> 0 !== crc) {
     throw new Error(`path=${path} does not match size=${size} and crc=${crc}`);
   }
   return bytes;

@@ -1,4 +1,5 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { Zip } from 'fflate';
 import { splitProgress } from '../progress';
 
 const CHUNK_SIZE = 128 * 1024;
@@ -19,12 +20,20 @@ export async function writeZip(file, entries, reportProgress) {
   }
 
   async function writeEntry({ path, bytes }, reportEntryProgress) {
-    const stream = new ZipPassThrough(path);
+    const stream = {
+      filename: path,
+      size: bytes.length,
+      crc: 0,
+      compression: 0,
+    };
     zip.add(stream);
     for (let start = 0; start < bytes.length; start += CHUNK_SIZE) {
       const end = start + CHUNK_SIZE;
       // A copy, not a view: the chunk goes to native code as it is.
-      stream.push(bytes.slice(start, end), end >= bytes.length);
+      const chunk = bytes.slice(start, end);
+      // Nearly twice as fast as the CRC-32 of fflate's own streams.
+      stream.crc = CRC32.buf(chunk, stream.crc);
+      stream.ondata(null, chunk, end >= bytes.length);
       await flushChunks();
       await reportEntryProgress(start / bytes.length);
     }
