@@ -26,6 +26,13 @@ function overwriteDirectoryField(fieldName, value) {
   return bytes;
 }
 
+function markAsZip64() {
+  const bytes = Buffer.from(VERSION_1_BACKUP);
+  const directoryOffsetIndex = bytes.lastIndexOf('PK\x05\x06') + 16;
+  bytes.writeUInt32LE(0xffffffff, directoryOffsetIndex);
+  return bytes;
+}
+
 function replaceManifest(changes) {
   const manifest = { ...JSON.parse(Buffer.from(MANIFEST)), ...changes };
   return replaceBackupFiles({
@@ -42,6 +49,7 @@ function alterStoredText() {
 
 test.each([
   ['an empty file', 'BACKUP_EMPTY', () => new Uint8Array()],
+  ['a ZIP64 archive', 'BACKUP_UNSUPPORTED_ZIP', markAsZip64],
   ['a text file', 'BACKUP_NOT_ZIP', () => TEXT],
   ['the unzipped database', 'BACKUP_NOT_ZIP', () => DATABASE],
   [
@@ -182,4 +190,17 @@ test('refuses an oversized file without reading it', async () => {
   await Promise.allSettled([restoreFile(testStore, 'file:///film.mov')]);
 
   expect(file.read).not.toHaveBeenCalled();
+});
+
+test('does not call a backup damaged when reading it fails', async () => {
+  const testStore = await createTestStore();
+  jest.spyOn(testStore.services.fileStorage, 'openFile').mockResolvedValue({
+    size: 1000,
+    read: () => Promise.reject(new Error('No space left on device')),
+    close: jest.fn(),
+  });
+
+  const result = restoreFile(testStore, 'content://drive/backup');
+
+  await expect(result).rejects.toMatchObject({ code: 'BACKUP_UNREADABLE' });
 });

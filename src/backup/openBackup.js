@@ -60,10 +60,17 @@ async function loadBackup(file, services, reportProgress) {
   }
 }
 
+/** A read can fail on an intact backup, such as one in cloud storage while offline. */
+function throwReadError(error) {
+  throw new AppError(ERROR_CODES.BACKUP_UNREADABLE, error.message);
+}
+
 async function readBackupFile(uri, services, reportProgress) {
-  const file = await services.fileStorage.openFile(uri);
+  const file = await services.fileStorage.openFile(uri).catch(throwReadError);
+  const read = (offset, length) =>
+    file.read(offset, length).catch(throwReadError);
   try {
-    return await loadBackup(file, services, reportProgress);
+    return await loadBackup({ ...file, read }, services, reportProgress);
   } catch (error) {
     if (error instanceof AppError) throw error;
     // The zip, JSON and SQLite parsers each throw their own errors on damaged bytes.

@@ -10,6 +10,7 @@ const MAX_COMMENT_SIZE = 0xffff;
 const DIRECTORY_HEADER_SIZE = 46;
 const LOCAL_HEADER_SIZE = 30;
 const ENCRYPTION_FLAG = 1;
+const ZIP64_MARKER = 0xffffffff;
 
 /** Reads a range of `file` and returns getters for its little-endian fields. */
 async function readFields(file, fileOffset, length) {
@@ -54,6 +55,12 @@ async function readEndRecord(file) {
 export async function listZipEntries(file) {
   const { entryCount, directorySize, directoryOffset } =
     await readEndRecord(file);
+  if (directoryOffset === ZIP64_MARKER) {
+    throw new AppError(
+      ERROR_CODES.BACKUP_UNSUPPORTED_ZIP,
+      'Cannot read a ZIP64 directory',
+    );
+  }
   assertWithinFile(file, directoryOffset, directorySize);
   const directory = await readFields(file, directoryOffset, directorySize);
 

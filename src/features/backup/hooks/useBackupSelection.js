@@ -29,7 +29,7 @@ export function useBackupSelection() {
       if (error.name !== 'AppError') throw error;
       setRefusal(error);
     }
-  }, t('backup.restore.readFailed'));
+  }, t('errors.BACKUP_UNREADABLE'));
 
   return {
     backup,
