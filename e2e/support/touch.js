@@ -1,5 +1,8 @@
 const MOVE_EVENT_COUNT = 12;
 
+// A release at speed starts a fling, and Chromium then suppresses the next tap's click.
+const easeOutProgress = progress => 1 - (1 - progress) ** 3;
+
 /**
  * Drags one finger by `deltaX` and `deltaY` pixels, along a line whose midpoint
  * is the center of `locator`. Playwright's own touchscreen can only tap.
@@ -22,7 +25,8 @@ export async function swipeElement(
 
   await dispatchTouch('touchStart', [getTouchPoint(0)]);
   for (let index = 1; index <= MOVE_EVENT_COUNT; index += 1) {
-    await dispatchTouch('touchMove', [getTouchPoint(index / MOVE_EVENT_COUNT)]);
+    const progress = easeOutProgress(index / MOVE_EVENT_COUNT);
+    await dispatchTouch('touchMove', [getTouchPoint(progress)]);
   }
   await dispatchTouch('touchEnd', []);
 }
