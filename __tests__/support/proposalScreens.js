@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from './controls';
 import { createTestServices, renderApp } from './renderApp';
-import { createTestStore } from './storeFixtures';
+import { createLineItem, createTestStore } from './storeFixtures';
 
 /** Stores an exportable proposal with `fields`. Returns the `createTestStore` result, bound to it. */
 export async function storeProposal(fields, testStore) {
@@ -25,6 +25,26 @@ export async function renderDetail(fields, testStore) {
   const fixture = await storeProposal(fields, testStore);
   await openDetail(fixture.services);
   return fixture;
+}
+
+/** Opens a Sent proposal of £100.00 with the options Photography, £50.00, and Training, £20.00. */
+export function renderDetailWithOptions() {
+  return renderDetail({
+    status: 'Sent',
+    lineItems: [
+      createLineItem(),
+      createLineItem({
+        description: 'Photography',
+        unitPrice: 5000,
+        isOptional: true,
+      }),
+      createLineItem({
+        description: 'Training',
+        unitPrice: 2000,
+        isOptional: true,
+      }),
+    ],
+  });
 }
 
 export async function renderPreview(fields, testStore) {

@@ -10,24 +10,13 @@ import { injectWriteFailure } from '../../support/databaseFaults';
 import {
   getSharedJob,
   openDetail,
-  renderDetail,
+  renderDetailWithOptions,
   storeProposal,
 } from '../../support/proposalScreens';
-import { createLineItem } from '../../support/storeFixtures';
 import { triggerSystemBack } from '../../support/systemEvents';
 
 async function renderSignatureStep() {
-  const fixture = await renderDetail({
-    status: 'Sent',
-    lineItems: [
-      createLineItem(),
-      createLineItem({
-        description: 'Photography',
-        unitPrice: 5000,
-        isOptional: true,
-      }),
-    ],
-  });
+  const fixture = await renderDetailWithOptions();
   await pressButton(/^Sign on this device/);
   await pressButton('Continue to sign');
   return fixture;
@@ -80,14 +69,14 @@ test('shows the sender of the revision after the profile has changed', async () 
 test('shows the total with a chosen option', async () => {
   await renderSignatureStep();
 
-  await userEvent.press(screen.getByRole('checkbox'));
+  await userEvent.press(screen.getByRole('checkbox', { name: /^Photography/ }));
 
   expect(screen.getByLabelText('Total, £150.00')).toBeOnTheScreen();
 });
 
 test('marks the proposal Accepted with the chosen options', async () => {
   const { getStoredProposal } = await renderSignatureStep();
-  await userEvent.press(screen.getByRole('checkbox'));
+  await userEvent.press(screen.getByRole('checkbox', { name: /^Photography/ }));
   await fillNameAndSignature();
 
   await pressButton('Accept and sign');

@@ -1,25 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from '../../support/controls';
 import { injectWriteFailure } from '../../support/databaseFaults';
-import { renderDetail } from '../../support/proposalScreens';
-import { createLineItem } from '../../support/storeFixtures';
-
-const SENT_WITH_OPTIONS = {
-  status: 'Sent',
-  lineItems: [
-    createLineItem(),
-    createLineItem({
-      description: 'Photography',
-      unitPrice: 5000,
-      isOptional: true,
-    }),
-    createLineItem({
-      description: 'Training',
-      unitPrice: 2000,
-      isOptional: true,
-    }),
-  ],
-};
+import {
+  renderDetail,
+  renderDetailWithOptions,
+} from '../../support/proposalScreens';
 
 test.each([
   ['Draft', 'Sent', 'Mark as sent'],
@@ -70,7 +55,7 @@ test('offers to finish an incomplete draft instead of marking it Sent', async ()
 });
 
 test('adds the chosen options to the accepted total', async () => {
-  await renderDetail(SENT_WITH_OPTIONS);
+  await renderDetailWithOptions();
   await pressButton('Mark accepted');
 
   await userEvent.press(
@@ -83,7 +68,7 @@ test('adds the chosen options to the accepted total', async () => {
 });
 
 test('stays Sent when the options question is closed', async () => {
-  const { getStoredProposal } = await renderDetail(SENT_WITH_OPTIONS);
+  const { getStoredProposal } = await renderDetailWithOptions();
   await pressButton('Mark accepted');
 
   await pressButton('Close');

@@ -86,3 +86,20 @@ test('keeps a signature, with the date of the correction, when the decision is c
   ).toBeOnTheScreen();
   expect(screen.getByText('Signed by Maya Okafor')).toBeOnTheScreen();
 });
+
+test('shows the events on Retry after a failed read', async () => {
+  const { services } = await storeProposal({ status: 'Sent' });
+  const connection = await services.databaseDriver.open();
+  const { getAllAsync } = connection;
+  connection.getAllAsync = (sql, parameters) =>
+    sql.includes('FROM decision')
+      ? Promise.reject(new Error('Read failed'))
+      : getAllAsync(sql, parameters);
+  await openDetail(services);
+  await screen.findByText('The timeline couldn’t be loaded.');
+  connection.getAllAsync = getAllAsync;
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Revision 1 sent')).toBeOnTheScreen();
+});
