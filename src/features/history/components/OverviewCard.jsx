@@ -50,6 +50,11 @@ export default function OverviewCard({ defaultCurrency }) {
             <AmountText variant={figureVariant} color="onSummary">
               {awaiting ?? '–'}
             </AmountText>
+            {awaitingNotes.map(note => (
+              <AppText key={note} variant="caption" color="onSummaryVariant">
+                {note}
+              </AppText>
+            ))}
           </View>
           <Divider isVertical={!isStacked} color="summaryDivider" />
           <View>
@@ -63,11 +68,6 @@ export default function OverviewCard({ defaultCurrency }) {
         </View>
         <Icon icon={ChevronRight} size="sm" color="onSummaryVariant" />
       </View>
-      {awaitingNotes.map(note => (
-        <AppText key={note} variant="caption" color="onSummaryVariant">
-          {note}
-        </AppText>
-      ))}
       {followUps && (
         <AppText variant="label" color="summaryFigure">
           {followUps}

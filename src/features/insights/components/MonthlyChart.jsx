@@ -1,7 +1,10 @@
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import AppText from '../../../components/text/AppText';
 import { useFormatter } from '../../../contexts/FormatterContext';
+import { parseCalendarDate } from '../../../domain/dates';
+import { useToday } from '../../../hooks/useToday';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
@@ -11,16 +14,17 @@ import { CHART_SERIES } from '../utils/chartSeries';
 const PLOT_HEIGHT = 132;
 const MIN_BAR_HEIGHT = 3;
 
-const COLUMN_LAYOUTS = [
-  { maxMonthCount: 6, barWidth: 16, monthPattern: 'LLL' },
-  { maxMonthCount: 12, barWidth: 8, monthPattern: 'LLLLL' },
-  {
-    maxMonthCount: Infinity,
-    barWidth: 12,
-    monthPattern: 'LLL',
-    hasYears: true,
-  },
-];
+function getColumnLayout(months, today) {
+  const isCurrent = isSameMonth(
+    parseCalendarDate(months.at(-1).startDate),
+    parseCalendarDate(today),
+  );
+  if (!isCurrent || months.length > 12)
+    return { barWidth: 12, monthPattern: 'LLL', hasYears: true };
+  return months.length > 6
+    ? { barWidth: 8, monthPattern: 'LLLLL' }
+    : { barWidth: 16, monthPattern: 'LLL' };
+}
 
 /** Months that do not fit scroll sideways, starting from the latest. */
 export default function MonthlyChart({ months, currency }) {
@@ -29,9 +33,8 @@ export default function MonthlyChart({ months, currency }) {
   const { formatDate } = useFormatter();
   const formatMonthLabel = useMonthLabel(currency);
   const scrollViewRef = useRef(null);
-  const { barWidth, monthPattern, hasYears } = COLUMN_LAYOUTS.find(
-    ({ maxMonthCount }) => months.length <= maxMonthCount,
-  );
+  const today = useToday();
+  const { barWidth, monthPattern, hasYears } = getColumnLayout(months, today);
   const maxAmount = Math.max(
     ...months.flatMap(month => [month.wonAmount, month.lostAmount]),
   );
