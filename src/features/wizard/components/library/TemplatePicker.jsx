@@ -10,15 +10,15 @@ import TemplateSheet from './TemplateSheet';
 
 const RECENT_TEMPLATE_COUNT = 3;
 
-/** Returns the newest saved templates, the selected one, and null for none. With no template, there is no choice to show. */
+/** Returns the selected template, the newest saved ones, and null for none. With no template, there is no choice to show. */
 function listOptions(savedTemplates, selectedTemplate) {
   const templates = savedTemplates.slice(0, RECENT_TEMPLATE_COUNT);
   if (
     selectedTemplate &&
     !templates.some(({ id }) => id === selectedTemplate.id)
   )
-    templates.push(selectedTemplate);
-  return templates.length > 0 ? [null, ...templates] : [];
+    templates.unshift(selectedTemplate);
+  return templates.length > 0 ? [...templates, null] : [];
 }
 
 export default function TemplatePicker({
