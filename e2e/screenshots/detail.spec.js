@@ -32,7 +32,7 @@ test('sent proposal', async ({ page, openApp, captureScreen, t }) => {
   await tapButton(page, t('common.close'));
 
   await tapButton(page, t('detail.mark.Declined'));
-  await expect(page.getByText(t('detail.actions.changeStatus'))).toBeVisible();
+  await expect(page.getByLabel(t('detail.actions.changeStatus'))).toBeVisible();
   await captureScreen('detail-declined');
 
   await scrollToHeading(page, t('document.paymentSchedule'));
@@ -90,7 +90,7 @@ test('signing', async ({ page, openApp, captureScreen, swipe, t }) => {
   await captureScreen('signing-done');
 
   await tapButton(page, t('common.done'));
-  await expect(page.getByText(t('detail.actions.changeStatus'))).toBeVisible();
+  await expect(page.getByLabel(t('detail.actions.changeStatus'))).toBeVisible();
   await captureScreen('detail-signed');
 
   await tapButton(page, t('detail.actions.changeStatus'));
