@@ -30,6 +30,20 @@ test('stores a field of only spaces as absent', async () => {
   expect((await getStoredProposal()).clientContact).toBeNull();
 });
 
+test('hides the suggestions once a client is selected', async () => {
+  const { addProposal, services } = await createTestStore(createTestServices());
+  await addProposal({ status: 'Sent' });
+  await renderApp(services);
+  await pressButton('New proposal');
+  await pressButton('Next');
+
+  await pressButton(/^Harbor Coffee Co\./);
+
+  expect(
+    screen.queryByRole('button', { name: /^Harbor Coffee Co\./ }),
+  ).toBeNull();
+});
+
 test.each([
   ['Bullet in Scope', 'Design\n- Build\nLaunch'],
   ['Subheading in Scope', 'Design\n# Build\nLaunch'],

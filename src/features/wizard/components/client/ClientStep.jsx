@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -15,9 +16,13 @@ export default function ClientStep() {
   const { t } = useTranslation();
   const { control, setValue } = useStepForm(clientStepSchema);
   const clientName = useWatch({ control, name: 'clientName' });
+  // A name that was selected, or was there when the step opened, needs no suggestions.
+  const [selectedName, setSelectedName] = useState(clientName);
+  const hasSuggestions = clientName === '' || clientName !== selectedName;
 
   function selectClient(client) {
     Keyboard.dismiss();
+    setSelectedName(client.clientName);
     for (const field of CLIENT_FIELDS)
       setValue(field, client[field], { shouldValidate: true });
   }
@@ -37,7 +42,9 @@ export default function ClientStep() {
         <ClientFields
           control={control}
           suggestions={
-            <ClientSuggestions query={clientName} onSelect={selectClient} />
+            hasSuggestions && (
+              <ClientSuggestions query={clientName} onSelect={selectClient} />
+            )
           }
         />
       </ScrollBody>
