@@ -1,0 +1,33 @@
+import { chooseBackupFile } from '../support/backupFiles';
+import { expect, test } from '../support/fixtures';
+
+test('backs up, then restores into an empty app', async ({
+  page,
+  openApp,
+  evaluateServices,
+  t,
+}) => {
+  const tapButton = name => page.getByRole('button', { name }).tap();
+  await openApp({ isDemo: true });
+  await tapButton('Settings');
+  await tapButton(/^Back up,/);
+  const downloadEvent = page.waitForEvent('download');
+  await tapButton('Back up now');
+  const backupPath = await (await downloadEvent).path();
+  await tapButton('Yes, it’s saved');
+  await expect(page.getByText('All your work is backed up.')).toBeVisible();
+
+  await openApp();
+  await tapButton('Restore a backup');
+  await chooseBackupFile({ page, t }, backupPath);
+  await tapButton('Restore this backup');
+  await expect(page.getByText('Backup restored')).toBeVisible();
+  await openApp();
+
+  await expect(
+    page.getByRole('button', { name: /^Website redesign/ }),
+  ).toContainText('£13,848.00');
+  expect(
+    await evaluateServices(({ logoStorage }) => logoStorage.listLogos()),
+  ).toEqual(['northline.png']);
+});
