@@ -97,6 +97,9 @@ test('signing', async ({ page, openApp, captureScreen, swipe, t }) => {
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen('detail-change-status');
   await tapButton(page, new RegExp(`^${t('detail.mark.Declined')}`));
+  await expect(
+    page.getByText(t('detail.statusChanged.Declined')),
+  ).toBeVisible();
   await scrollToHeading(page, t('detail.timeline.title'));
   await captureScreen('detail-timeline');
 

@@ -54,7 +54,9 @@ export default function StatusActions({ proposal, signedEvent }) {
             onPress={() => requestStatus(likelyStatus)}
           />
         )}
-        {signedEvent && <ShareSignedCopyButton decisionId={signedEvent.id} />}
+        {signedEvent && (
+          <ShareSignedCopyButton icon={null} decisionId={signedEvent.id} />
+        )}
       </ButtonRow>
       {isAcceptanceSheetVisible && (
         <AcceptanceSheet
