@@ -7,6 +7,8 @@ import { useLineItemTexts } from './useLineItemTexts';
 
 // An amount that would leave the description less than this moves to its own line.
 const MIN_TEXT_WIDTH = 120;
+// A longer amount comes with a unit price that needs the full width too.
+const MAX_INLINE_AMOUNT_LENGTH = 16;
 
 /** `isSelected` marks an optional line that the client chose. */
 export default function LineItemSummary({ lineItem, currency, isSelected }) {
@@ -17,10 +19,11 @@ export default function LineItemSummary({ lineItem, currency, isSelected }) {
     isSelected,
   );
   const isCounted = !lineItem.isOptional || isSelected;
+  const isStacked = isNarrow || amount.length > MAX_INLINE_AMOUNT_LENGTH;
 
   return (
     <View style={styles.row}>
-      <View style={[styles.texts, isNarrow && styles.fullWidth]}>
+      <View style={[styles.texts, isStacked && styles.fullWidth]}>
         <AppText variant="bodyStrong">{lineItem.description}</AppText>
         <AppText variant="caption" color="onSurfaceVariant">
           {calculation}
