@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../support/controls';
+import { fillFields, pressButton } from '../support/controls';
 import { createTestServices, renderApp } from '../support/renderApp';
-import { addItem, fillFields } from '../support/renderItemsStep';
+import { addItem } from '../support/renderItemsStep';
 import { createTestStore } from '../support/storeFixtures';
 
 test('3. two lines at 20% tax give the subtotal, tax and total', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../support/controls';
+import { fillField, pressButton } from '../support/controls';
 import { createTestServices, renderApp } from '../support/renderApp';
 import { createTestStore } from '../support/storeFixtures';
-import { fillField, getStepTab, launchAndEdit } from '../support/wizardScreens';
+import { getStepTab, launchAndEdit } from '../support/wizardScreens';
 
 test('profile required: Next is enabled only after a profile is created inline', async () => {
   await renderApp();

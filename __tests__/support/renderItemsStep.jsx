@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import OverlayProvider from '../../src/components/layout/OverlayProvider';
@@ -7,7 +7,7 @@ import PreferencesProvider from '../../src/features/startup/components/Preferenc
 import ItemsStep from '../../src/features/wizard/components/items/ItemsStep';
 import ItemsTotals from '../../src/features/wizard/components/items/ItemsTotals';
 import { openDraft, selectDraft } from '../../src/store/slices/draftSlice';
-import { pressButton } from './controls';
+import { fillFields, pressButton } from './controls';
 import { createTestStore } from './storeFixtures';
 
 /** Returns a test store on an English-language device, by default in the US. */
@@ -59,13 +59,6 @@ export async function renderItemsStep(content, testStore) {
       getDraft().lineItems.map(lineItem => lineItem[field]),
     unmountStep: () => rerender(null),
   };
-}
-
-/** Replaces the text of each field of `textsByLabel`. */
-export async function fillFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await userEvent.paste(await screen.findByLabelText(label), text);
-  }
 }
 
 export async function addItem(textsByLabel) {

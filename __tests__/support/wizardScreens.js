@@ -11,10 +11,6 @@ export async function pressStep(stepName) {
   await userEvent.press(getStepTab(stepName));
 }
 
-export async function fillField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
 /** Launches the app and opens the wizard on proposal PR-0001. */
 export async function launchAndEdit(services, { isSent = false } = {}) {
   const app = await renderApp(services);

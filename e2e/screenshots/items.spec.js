@@ -4,11 +4,10 @@ import {
   dragLine,
   enterItems,
   enterSections,
-  getField,
   getItemRow,
   openItemsStep,
 } from '../support/itemsStep';
-import { tapButton } from '../support/proposalScreens';
+import { getField, tapButton } from '../support/proposalScreens';
 
 test.use({ reducedMotion: 'reduce' });
 

@@ -3,8 +3,7 @@ import {
   failDatabaseReads,
 } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
-import { getField } from '../support/itemsStep';
-import { openProposal, tapButton } from '../support/proposalScreens';
+import { getField, openProposal, tapButton } from '../support/proposalScreens';
 
 test('saved lists', async ({ page, openApp, captureScreen, t }) => {
   await openApp({ isDemo: true });

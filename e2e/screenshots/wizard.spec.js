@@ -4,11 +4,10 @@ import {
   failDatabaseWrites,
 } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
+import { getField } from '../support/proposalScreens';
 
 const getButton = (page, name) =>
   page.getByRole('button', { name, exact: true });
-const getField = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
 const getStep = (page, step) => page.getByRole('tab').nth(step - 1);
 
 async function editDemoDraft({ page, openApp, t }) {

@@ -1,12 +1,8 @@
 import { toMajorUnits } from '../../src/domain/money';
 import { expect } from './fixtures';
-import { tapButton } from './proposalScreens';
+import { getField, tapButton } from './proposalScreens';
 
 const DRAG_STEP_COUNT = 30;
-
-export function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 export function getItemRow(page, description) {
   return page.getByRole('button', { name: new RegExp(`^${description}, `) });

@@ -1,5 +1,9 @@
 import { expect } from './fixtures';
 
+export function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
 /** Taps the topmost button named `name`. */
 export function tapButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().tap();

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../support/controls';
+import { fillField, pressButton } from '../../support/controls';
 import { injectWriteFailure } from '../../support/databaseFaults';
 import { createLibraryStore } from '../../support/libraryFixtures';
 import { createTestServices, renderApp } from '../../support/renderApp';
-import { fillField } from '../../support/wizardScreens';
 
 let library;
 

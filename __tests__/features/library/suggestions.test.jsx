@@ -1,11 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { pressButton } from '../../support/controls';
+import { fillField, pressButton } from '../../support/controls';
 import { createLibraryStore } from '../../support/libraryFixtures';
-import { editDraft } from '../../support/libraryScreens';
 import { createTestServices } from '../../support/renderApp';
 import { renderItemsStep } from '../../support/renderItemsStep';
 import { createLineItem } from '../../support/storeFixtures';
-import { fillField } from '../../support/wizardScreens';
+import { renderWizard } from '../../support/wizardScreens';
 
 const FERN_BIKES = {
   clientName: 'Fern Bikes',
@@ -43,7 +42,7 @@ function createNumberedLines(lineCount) {
 
 describe('clients', () => {
   async function openClientStep() {
-    const wizard = await editDraft(library, { clientName: '' });
+    const wizard = await renderWizard({ clientName: '' }, library);
     await pressButton('Next');
     await screen.findByText('Recent clients');
     return wizard;

@@ -1,10 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from '../../support/controls';
 import { createLibraryStore } from '../../support/libraryFixtures';
-import { editDraft } from '../../support/libraryScreens';
 import { createTestServices, renderApp } from '../../support/renderApp';
 import { createLineItem } from '../../support/storeFixtures';
-import { pressStep } from '../../support/wizardScreens';
+import { pressStep, renderWizard } from '../../support/wizardScreens';
 
 let library;
 
@@ -130,7 +129,7 @@ describe('a saved template', () => {
     ['Replace what you’ve written?', { title: 'Audit' }],
   ])('changes nothing when “%s” is declined', async (question, content) => {
     await library.addTemplate({ currency: 'EUR' });
-    const { getStoredProposal } = await editDraft(library, content);
+    const { getStoredProposal } = await renderWizard(content, library);
     const originalProposal = await getStoredProposal();
 
     await applyTemplate(/^Online store/);
@@ -146,7 +145,7 @@ describe('a saved template', () => {
 
   test('replaces existing content, but not the client, once confirmed', async () => {
     await library.addTemplate({ title: 'Storefront' });
-    await editDraft(library, { clientName: 'Fern Bikes', scope: 'Audit' });
+    await renderWizard({ clientName: 'Fern Bikes', scope: 'Audit' }, library);
 
     await applyTemplate(/^Online store/);
     await pressButton('Replace');
@@ -185,7 +184,7 @@ describe('a built-in template', () => {
   });
 
   test('has its unpriced lines pointed out on step 4', async () => {
-    await editDraft(library, { title: '', lineItems: [] });
+    await renderWizard({ title: '', lineItems: [] }, library);
     await pressButton(/^Browse templates/);
     await applyTemplate(/^Consulting/);
     await findAppliedProposal();

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { pressButton } from '../../support/controls';
+import { fillField, pressButton } from '../../support/controls';
 import { injectWriteFailure } from '../../support/databaseFaults';
 import {
   openNewProfile,
@@ -8,7 +8,6 @@ import {
   saveProfile,
 } from '../../support/profileScreens';
 import { triggerSystemBack } from '../../support/systemEvents';
-import { fillField } from '../../support/wizardScreens';
 
 describe('saving', () => {
   test('lists a first profile as the default, in the currency of the region', async () => {

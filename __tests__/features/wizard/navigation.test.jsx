@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { pressButton } from '../../support/controls';
+import { fillField, pressButton } from '../../support/controls';
 import { dumpDatabase } from '../../support/databaseFaults';
 import { triggerSystemBack } from '../../support/systemEvents';
 import {
-  fillField,
   getStepTab,
   pressStep,
   renderWizard,

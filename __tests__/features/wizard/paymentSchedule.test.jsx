@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { updateDocumentOptions } from '../../../src/store/slices/proposalsSlice';
-import { pressButton } from '../../support/controls';
+import { fillField, pressButton } from '../../support/controls';
 import { createTestServices } from '../../support/renderApp';
 import { createLineItem, createTestStore } from '../../support/storeFixtures';
-import {
-  fillField,
-  launchAndEdit,
-  renderWizard,
-} from '../../support/wizardScreens';
+import { launchAndEdit, renderWizard } from '../../support/wizardScreens';
 
 function renderSchedule(percents) {
   const installments = percents.map((percent, index) => ({

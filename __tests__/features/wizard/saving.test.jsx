@@ -1,11 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { pressButton } from '../../support/controls';
+import { fillField, pressButton } from '../../support/controls';
 import { changeAppState, triggerSystemBack } from '../../support/systemEvents';
-import {
-  fillField,
-  launchAndEdit,
-  renderWizard,
-} from '../../support/wizardScreens';
+import { launchAndEdit, renderWizard } from '../../support/wizardScreens';
 
 // With the clock stopped, a save is caused by the tested event and not by the interval.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));

@@ -5,11 +5,11 @@ import {
   userEvent,
 } from '@testing-library/react-native';
 import { createFakeBilling } from '../../../dev/fakeBilling';
-import { pressButton } from '../../support/controls';
+import { fillField, pressButton } from '../../support/controls';
 import { injectWriteFailure } from '../../support/databaseFaults';
 import { createTestServices, renderApp } from '../../support/renderApp';
 import { createTestStore } from '../../support/storeFixtures';
-import { fillField, renderWizard } from '../../support/wizardScreens';
+import { renderWizard } from '../../support/wizardScreens';
 
 async function createStoreWithTwoSenders(workshopFields) {
   const testStore = await createTestStore(

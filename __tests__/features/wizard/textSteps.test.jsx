@@ -5,10 +5,10 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { saveTemplate } from '../../../src/store/slices/librarySlice';
-import { pressButton } from '../../support/controls';
+import { fillField, pressButton } from '../../support/controls';
 import { createTestServices, renderApp } from '../../support/renderApp';
 import { createTestStore } from '../../support/storeFixtures';
-import { fillField, renderWizard } from '../../support/wizardScreens';
+import { renderWizard } from '../../support/wizardScreens';
 
 test('shows the error of an invalid value when the draft is resumed', async () => {
   await renderWizard({ wizardStep: 2, clientEmail: 'hello@harbor' });

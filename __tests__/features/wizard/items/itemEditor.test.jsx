@@ -1,9 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { finishProposal } from '../../../../src/store/slices/proposalsSlice';
-import { pressButton } from '../../../support/controls';
+import { fillFields, pressButton } from '../../../support/controls';
 import {
   createRegionalTestStore,
-  fillFields,
   renderItemsStep,
 } from '../../../support/renderItemsStep';
 import { createLineItem } from '../../../support/storeFixtures';

@@ -1,9 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createSections } from '../../../../dev/samples/builders';
-import { pressButton, selectPickerOption } from '../../../support/controls';
+import {
+  fillFields,
+  pressButton,
+  selectPickerOption,
+} from '../../../support/controls';
 import {
   createRegionalTestStore,
-  fillFields,
   renderItemsStep,
 } from '../../../support/renderItemsStep';
 import { createLineItem } from '../../../support/storeFixtures';

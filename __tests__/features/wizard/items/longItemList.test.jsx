@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createSections } from '../../../../dev/samples/builders';
-import { pressButton } from '../../../support/controls';
-import { fillFields, renderItemsStep } from '../../../support/renderItemsStep';
+import { fillFields, pressButton } from '../../../support/controls';
+import { renderItemsStep } from '../../../support/renderItemsStep';
 import { recordRenders } from '../../../support/renderProfiler';
 import { createLineItem } from '../../../support/storeFixtures';
 

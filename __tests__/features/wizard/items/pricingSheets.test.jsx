@@ -1,6 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { pressButton, selectPickerOption } from '../../../support/controls';
-import { fillFields, renderItemsStep } from '../../../support/renderItemsStep';
+import {
+  fillFields,
+  pressButton,
+  selectPickerOption,
+} from '../../../support/controls';
+import { renderItemsStep } from '../../../support/renderItemsStep';
 import { createLineItem } from '../../../support/storeFixtures';
 
 const lineItems = [createLineItem({ unitPrice: 12_50 })];

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../support/controls';
+import { fillFields, pressButton } from '../../../support/controls';
 import {
   addItem,
   createRegionalTestStore,
-  fillFields,
   renderItemsStep,
 } from '../../../support/renderItemsStep';
 
