@@ -1,16 +1,18 @@
 import Big from 'big.js';
 
 const ARABIC_SYMBOLS = { '٫': '.', '٬': ',', '،': ',', '٪': '%' };
+const FULL_WIDTH_FORMS = /[\uff01-\uffe6]/g;
 const DIRECTION_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 // Western (1,234,567) or Indian (12,34,567) groups, with one separator throughout.
 const GROUPED_INTEGER =
   /^(?:[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*|[1-9]\d?([., ])(?:\d{2}\2)+\d{3})$/;
 
-/** NFKC folds full-width characters and every kind of space to ASCII. */
+/** NFKC is limited to full-width forms, because it would also turn "10²" into "102". */
 function normalizeCharacters(text) {
   return text
-    .normalize('NFKC')
+    .replace(FULL_WIDTH_FORMS, character => character.normalize('NFKC'))
+    .replace(/\s/g, ' ')
     .replace(DIRECTION_MARKS, '')
     .replace(/[٠-٩۰-۹]/g, digit => digit.charCodeAt(0) % 16)
     .replace(/[٫٬،٪]/g, symbol => ARABIC_SYMBOLS[symbol])
@@ -55,7 +57,7 @@ export function parseDecimalInput(
   const numberText = removeUnitSymbol(
     normalizeCharacters(text),
     unitSymbols,
-  ).replace(/[\s'’]/g, ' ');
+  ).replace(/['’]/g, ' ');
   if (numberText === '') return { error: 'required' };
   if (/^[-+−–]/.test(numberText)) return { error: 'signedNumber' };
   if (!/\d/.test(numberText)) return { error: 'invalidNumber' };
@@ -64,7 +66,7 @@ export function parseDecimalInput(
   const hasTwoReadings =
     fractionText !== '' &&
     GROUPED_INTEGER.test(numberText) &&
-    !numberText.includes(decimalSeparator);
+    !numberText.includes(normalizeCharacters(decimalSeparator));
   if (hasTwoReadings) {
     const readings = [
       toDecimal(numberText),

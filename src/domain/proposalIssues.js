@@ -1,3 +1,4 @@
+import { AppError, ERROR_CODES } from './errors';
 import { MAX_TEXT_LENGTHS } from './limits';
 import { WIZARD_STEPS } from './proposal';
 import {
@@ -5,7 +6,6 @@ import {
   scopeStepSchema,
   termsStepSchema,
 } from './schemas/proposalSchemas';
-import { AppError, ERROR_CODES } from './errors';
 import {
   calculateTotals,
   isRecurringOnly,
