@@ -6,8 +6,8 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import ListGroup from '../../../components/layout/ListGroup';
 import ListRow from '../../../components/layout/ListRow';
+import Footnote from '../../../components/text/Footnote';
 import { useFormatter } from '../../../contexts/FormatterContext';
-import Footnote from './Footnote';
 
 const RECORD_ICONS = {
   proposals: FileText,

@@ -5,13 +5,13 @@ import ButtonRow from '../../../components/buttons/ButtonRow';
 import Notice from '../../../components/feedback/Notice';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
+import Footnote from '../../../components/text/Footnote';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { useBackupRestoration } from '../hooks/useBackupRestoration';
 import { isDeviceEmpty } from '../utils/deviceState';
 import { formatTimestamp } from '../utils/timestampFormat';
 import BackupSummaryCard from './BackupSummaryCard';
 import CountComparison from './CountComparison';
-import Footnote from './Footnote';
 import TaskProgress from './TaskProgress';
 
 export default function BackupReview({ backup, onCancel, onBack }) {

@@ -10,11 +10,11 @@ import ListRow from '../../../components/layout/ListRow';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import Icon from '../../../components/text/Icon';
+import Footnote from '../../../components/text/Footnote';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { selectRecordCount } from '../../../store/selectors/freeLimitSelectors';
 import { exportCsvFile } from '../../../store/thunks/backupThunks';
-import Footnote from '../components/Footnote';
 import TaskProgress from '../components/TaskProgress';
 import { useProgressTask } from '../hooks/useProgressTask';
 

@@ -5,9 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/buttons/Button';
 import EmptyState from '../../../components/feedback/EmptyState';
 import ScrollBody from '../../../components/layout/ScrollBody';
-import AppText from '../../../components/text/AppText';
-import Icon from '../../../components/text/Icon';
-import { SPACING } from '../../../theme/metrics';
+import Footnote from '../../../components/text/Footnote';
 
 export default function EmptyHistory({ onCreate, onShowTemplates, onRestore }) {
   const { t } = useTranslation();
@@ -35,16 +33,7 @@ export default function EmptyHistory({ onCreate, onShowTemplates, onRestore }) {
           label={t('history.empty.restore')}
           onPress={onRestore}
         />
-        <View style={styles.note}>
-          <Icon icon={Lock} size="sm" color="onSurfaceVariant" />
-          <AppText
-            variant="caption"
-            color="onSurfaceVariant"
-            style={styles.noteText}
-          >
-            {t('history.empty.privacy')}
-          </AppText>
-        </View>
+        <Footnote icon={Lock}>{t('history.empty.privacy')}</Footnote>
       </View>
     </ScrollBody>
   );
@@ -52,6 +41,4 @@ export default function EmptyHistory({ onCreate, onShowTemplates, onRestore }) {
 
 const styles = StyleSheet.create({
   footer: { alignItems: 'center' },
-  note: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  noteText: { flexShrink: 1 },
 });

@@ -1,11 +1,9 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import RadioIcon from '../../../components/forms/RadioIcon';
 import Card from '../../../components/layout/Card';
 import AmountText from '../../../components/text/AmountText';
 import AppText from '../../../components/text/AppText';
-import Icon from '../../../components/text/Icon';
 import { SPACING } from '../../../theme/metrics';
 
 export default function PackageCard({
@@ -24,11 +22,7 @@ export default function PackageCard({
       style={styles.card}
       {...cardProps}
     >
-      <Icon
-        icon={isSelected ? CircleCheck : Circle}
-        size="lg"
-        color={isSelected ? 'primary' : 'onSurfaceVariant'}
-      />
+      <RadioIcon isSelected={isSelected} />
       <AppText variant="heading">{title}</AppText>
       <View style={styles.price}>
         <AmountText variant="heading">{localizedPrice}</AmountText>

@@ -1,18 +1,16 @@
 import Building from 'lucide-react-native/icons/building-2';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/buttons/Button';
 import FloatingButton from '../../../components/buttons/FloatingButton';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
-import AppText from '../../../components/text/AppText';
+import Footnote from '../../../components/text/Footnote';
 import { ROUTES } from '../../../constants/routeNames';
 import { useFreeLimit } from '../../../hooks/useFreeLimit';
 import { selectProfiles } from '../../../store/slices/profilesSlice';
-import { SPACING } from '../../../theme/metrics';
 import ProfileCard from '../components/ProfileCard';
 
 export default function ProfilesScreen({ navigation }) {
@@ -52,13 +50,7 @@ export default function ProfilesScreen({ navigation }) {
                 }
               />
             ))}
-            <AppText
-              variant="caption"
-              color="onSurfaceVariant"
-              style={styles.explanation}
-            >
-              {t('profiles.list.explanation')}
-            </AppText>
+            <Footnote>{t('profiles.list.explanation')}</Footnote>
           </ScrollBody>
           <FloatingButton {...addButtonProps} />
         </>
@@ -66,7 +58,3 @@ export default function ProfilesScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  explanation: { paddingHorizontal: SPACING.xs },
-});

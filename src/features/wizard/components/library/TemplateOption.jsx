@@ -1,10 +1,8 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import File from 'lucide-react-native/icons/file';
 import { useTranslation } from 'react-i18next';
+import RadioIcon from '../../../../components/forms/RadioIcon';
 import ListRow from '../../../../components/layout/ListRow';
 import TemplateRow from '../../../../components/library/TemplateRow';
-import Icon from '../../../../components/text/Icon';
 
 /** A `template` of null is the option to use none. */
 export default function TemplateOption({
@@ -17,13 +15,7 @@ export default function TemplateOption({
   const radioProps = {
     role: 'radio',
     'aria-checked': isSelected,
-    trailing: (
-      <Icon
-        icon={isSelected ? CircleCheck : Circle}
-        size="lg"
-        color={isSelected ? 'primary' : 'fieldOutline'}
-      />
-    ),
+    trailing: <RadioIcon isSelected={isSelected} />,
     onPress: () => onSelect(template),
   };
 

@@ -1,11 +1,9 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
+import RadioIcon from '../../../../components/forms/RadioIcon';
 import Card from '../../../../components/layout/Card';
 import ListRow from '../../../../components/layout/ListRow';
 import LogoImage from '../../../../components/proposal/LogoImage';
 import { useLabels } from '../../../../components/proposal/useLabels';
-import Icon from '../../../../components/text/Icon';
 import { useServices } from '../../../../contexts/ServicesContext';
 import { getSenderDefaults } from '../../../../domain/proposal';
 import { SPACING } from '../../../../theme/metrics';
@@ -32,13 +30,7 @@ export default function SenderCard({ profile, isSelected, onPress }) {
             name={name}
           />
         }
-        trailing={
-          <Icon
-            icon={isSelected ? CircleCheck : Circle}
-            size="lg"
-            color={isSelected ? 'primary' : 'fieldOutline'}
-          />
-        }
+        trailing={<RadioIcon isSelected={isSelected} />}
       />
     </Card>
   );
