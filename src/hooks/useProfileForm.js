@@ -1,7 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { showErrorToast } from '../components/feedback/toasts';
 import { useFormatter } from '../contexts/FormatterContext';
 import { useServices } from '../contexts/ServicesContext';
 import { getRegionCurrency } from '../domain/currencies';
@@ -20,10 +22,11 @@ import {
 import { useAsyncAction } from './useAsyncAction';
 
 /**
- * The form behind ProfileFields; without `profile` it creates one. Submit it
- * with `form.handleSubmit(saveProfile)`, which ends in `onSaved(profileId)`.
+ * The form behind ProfileFields; without `profile` it creates one. A screen calls
+ * `submitForm()`, and a FormSheet `saveProfile(values)`. Both end in `onSaved(profileId)`.
  */
 export function useProfileForm({ profile, onSaved }) {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const formatter = useFormatter();
   const { getDeviceLocale } = useServices();
@@ -55,5 +58,10 @@ export function useProfileForm({ profile, onSaved }) {
     }
   });
 
-  return { form, saveProfile, isSaving };
+  // An invalid field that already has the focus is not scrolled back into view.
+  const submitForm = form.handleSubmit(saveProfile, () =>
+    showErrorToast(t('profiles.edit.invalid')),
+  );
+
+  return { form, submitForm, saveProfile, isSaving };
 }

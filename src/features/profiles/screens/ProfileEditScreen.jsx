@@ -2,21 +2,18 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/buttons/Button';
-import {
-  showErrorToast,
-  showSuccessToast,
-} from '../../../components/feedback/toasts';
+import { showSuccessToast } from '../../../components/feedback/toasts';
 import SwitchField from '../../../components/forms/SwitchField';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import ProfileFields from '../../../components/profile/ProfileFields';
 import { useProfileForm } from '../../../hooks/useProfileForm';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import {
   selectProfile,
   selectProfiles,
 } from '../../../store/slices/profilesSlice';
 import DeleteProfileButton from '../components/DeleteProfileButton';
-import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 
 export default function ProfileEditScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -25,7 +22,7 @@ export default function ProfileEditScreen({ navigation, route }) {
   const isOnlyProfile = useSelector(selectProfiles).every(
     ({ id }) => id === profileId,
   );
-  const { form, saveProfile, isSaving } = useProfileForm({
+  const { form, submitForm, isSaving } = useProfileForm({
     profile,
     onSaved: handleSaved,
   });
@@ -35,11 +32,6 @@ export default function ProfileEditScreen({ navigation, route }) {
   function handleSaved() {
     closeScreen();
     showSuccessToast(t('profiles.edit.saved'));
-  }
-
-  // An invalid field that already has the focus is not scrolled back into view.
-  function handleInvalid() {
-    showErrorToast(t('profiles.edit.invalid'));
   }
 
   return (
@@ -55,7 +47,7 @@ export default function ProfileEditScreen({ navigation, route }) {
         <Button
           label={t('common.save')}
           isLoading={isSaving}
-          onPress={() => form.handleSubmit(saveProfile, handleInvalid)()}
+          onPress={() => submitForm()}
         />
       }
     >

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useDiscardConfirmation } from '../../../components/feedback/useDiscardConfirmation';
+import { useDiscardConfirmation } from '../components/feedback/useDiscardConfirmation';
 
 /** Asks before the screen closes with unsaved changes. Returns `closeScreen()`, which does not ask. */
 export function useUnsavedChangesGuard(hasUnsavedChanges) {
