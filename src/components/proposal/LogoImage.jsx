@@ -26,6 +26,7 @@ export default function LogoImage({ uri, name, size = 'lg' }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  plate: { padding: SPACING.xs, borderWidth: 1, borderColor: colors.divider },
-  image: { width: '100%', height: '100%' },
+  plate: { borderWidth: 1, borderColor: colors.divider },
+  // The corners of an opaque square logo must stay inside the plate's rounded ones.
+  image: { width: '76%', height: '76%', borderRadius: SPACING.xs },
 }));
