@@ -29,6 +29,8 @@ export const ICON_SIZES = { sm: 16, md: 20, lg: 24, xl: 30 };
 
 export const TILE_SIZES = { sm: 32, md: 40, lg: 52, xl: 64 };
 
+export const DISABLED_OPACITY = 0.4;
+
 export const TRANSITION_DURATION_MS = 220;
 
 /** Centers a view and limits its width on tablets. */

@@ -13,3 +13,13 @@ test('toggles the form value when its row is pressed', async () => {
 
   expect(onSubmit).toHaveBeenCalledWith({ isDefault: true });
 });
+
+test('ignores a press while it is disabled', async () => {
+  renderForm(
+    <SwitchField isDisabled name="isDefault" label="Set as default" />,
+  );
+
+  await userEvent.press(screen.getByRole('switch', { disabled: true }));
+
+  expect(screen.getByRole('switch')).not.toBeChecked();
+});

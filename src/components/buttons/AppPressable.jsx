@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { SIZES } from '../../theme/metrics';
+import { DISABLED_OPACITY, SIZES } from '../../theme/metrics';
 
 /** The base of every control: a role, the minimum touch target, and pressed and disabled states. */
 export default function AppPressable({
@@ -28,5 +28,5 @@ export default function AppPressable({
 const styles = StyleSheet.create({
   target: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget },
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

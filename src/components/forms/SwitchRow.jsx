@@ -1,4 +1,5 @@
 import { StyleSheet, Switch, View } from 'react-native';
+import { DISABLED_OPACITY } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import ListRow from '../layout/ListRow';
 
@@ -7,6 +8,7 @@ export default function SwitchRow({
   label,
   hint,
   value,
+  isDisabled,
   onChange,
   ...rowProps
 }) {
@@ -19,9 +21,14 @@ export default function SwitchRow({
       accessibilityHint={hint}
       title={label}
       subtitle={hint}
+      // `isDisabled` would also dim the hint, which gives the reason.
+      disabled={isDisabled}
       onPress={() => onChange(!value)}
       trailing={
-        <View aria-hidden style={styles.indicator}>
+        <View
+          aria-hidden
+          style={[styles.indicator, isDisabled && styles.disabled]}
+        >
           <Switch
             value={value}
             thumbColor={colors.paper}
@@ -38,4 +45,5 @@ export default function SwitchRow({
 
 const styles = StyleSheet.create({
   indicator: { pointerEvents: 'none' },
+  disabled: { opacity: DISABLED_OPACITY },
 });
