@@ -49,3 +49,11 @@ test('hides the toast after its action', async () => {
 
   expect(screen.queryByRole('alert')).toBeNull();
 });
+
+test('keeps a tap on the action when the finger moves slightly', () => {
+  renderUndoToast();
+
+  const { props } = screen.getByRole('button', { name: 'Undo' });
+
+  expect(props.onResponderTerminationRequest()).toBe(false);
+});

@@ -50,6 +50,8 @@ export default function ToastMessage({ type, message, action, onHide }) {
           color={iconColor}
           label={action.label}
 
+          // The toast's swipe responder would take over a tap that moves by 2 points.
+          cancelable={false}
           onPress={runAction}
         />
       )}
