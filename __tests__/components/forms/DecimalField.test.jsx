@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import DecimalField from '../../../src/components/forms/DecimalField';
+import LocaleProvider from '../../../src/components/text/LocaleProvider';
 import { createPercentSchema } from '../../../src/domain/schemas/numberSchemas';
 import { pressButton } from '../../support/controls';
 import { formatter } from '../../support/renderComponent';
@@ -46,4 +47,25 @@ test.each([
   await pressButton('Submit');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expected);
+});
+
+test.each([
+  [false, 'Weiter'],
+  [true, 'Fertig'],
+])('translates the number pad’s button when isLast=%s', (isLast, expected) => {
+  renderForm(
+    <LocaleProvider language="de" locale="de-DE">
+      <DecimalField
+        name="rate"
+        label="Satz"
+        isLast={isLast}
+        inputFormat={formatter.percentInputFormat}
+      />
+    </LocaleProvider>,
+  );
+
+  expect(screen.getByLabelText('Satz')).toHaveProp(
+    'inputAccessoryViewButtonLabel',
+    expected,
+  );
 });

@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { SIZES } from '../../theme/metrics';
@@ -54,6 +55,7 @@ export default function TextField({
   style,
   ...inputProps
 }) {
+  const { t } = useTranslation();
   const inputStyles = useInputStyles();
   const {
     field: {
@@ -114,6 +116,10 @@ export default function TextField({
           ref={inputRef}
           aria-label={label}
           accessibilityHint={errorMessage ?? hint}
+          // The Return button above an iOS number pad is otherwise in English.
+          inputAccessoryViewButtonLabel={
+            isLast ? t('common.done') : t('wizard.next')
+          }
           value={text}
           onChangeText={handleChangeText}
           onFocus={handleFocus}
