@@ -1,7 +1,13 @@
 import { NavigationContainer, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Dimensions,
+  Platform,
+  ScrollView,
+} from 'react-native';
 import Button from '../../../src/components/buttons/Button';
 import TextField from '../../../src/components/forms/TextField';
 import Screen from '../../../src/components/layout/Screen';
@@ -35,6 +41,31 @@ test('exposes only the top sheet to screen readers', () => {
   renderNestedSheets();
 
   expect(screen.getByRole('heading')).toHaveTextContent('Currency');
+});
+
+test('moves the screen reader’s focus to its title', async () => {
+  renderComponent(<Sheet title="Edit item" />);
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+      expect.objectContaining({
+        props: expect.objectContaining({ children: 'Edit item' }),
+      }),
+      'focus',
+    ),
+  );
+});
+
+test('scrolls its footer with the content at 200% text on a small phone', () => {
+  const getDimensions = jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({ width: 375, height: 667, scale: 2, fontScale: 2 });
+
+  renderComponent(<Sheet title="Edit item" footer={<Button label="Done" />} />);
+  getDimensions.mockRestore();
+
+  const content = within(screen.UNSAFE_getByType(ScrollView));
+  expect(content.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
 });
 
 test('gives its content the enclosing form', () => {

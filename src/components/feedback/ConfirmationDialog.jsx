@@ -5,8 +5,8 @@ import { RADIUS, SPACING } from '../../theme/metrics';
 import Button from '../buttons/Button';
 import Backdrop from '../layout/Backdrop';
 import Portal from '../layout/Portal';
+import { useOverlayTitleFocus } from '../layout/useOverlayTitleFocus';
 import AppText from '../text/AppText';
-import { useAnnouncement } from './useAnnouncement';
 
 export default function ConfirmationDialog({
   title,
@@ -19,7 +19,7 @@ export default function ConfirmationDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const handleCancel = () => onResolve(false);
-  useAnnouncement(title);
+  const titleRef = useOverlayTitleFocus(title);
 
   return (
     <Portal>
@@ -27,6 +27,8 @@ export default function ConfirmationDialog({
         <View
           role="alertdialog"
           aria-modal
+          // VoiceOver's escape gesture reaches only the native ancestors of the focused view.
+          collapsable={false}
           onAccessibilityEscape={handleCancel}
           style={styles.dialog}
         >
@@ -35,7 +37,7 @@ export default function ConfirmationDialog({
             style={styles.scrollView}
             contentContainerStyle={styles.texts}
           >
-            <AppText role="heading" variant="title">
+            <AppText ref={titleRef} role="heading" variant="title">
               {title}
             </AppText>
             {Boolean(message) && (

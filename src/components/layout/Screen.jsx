@@ -7,11 +7,13 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
 import ScreenHeader from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
+import { useIsShort } from './useIsShort';
 
 export default function Screen({ footer, children, ...headerProps }) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const { bottomInset, keyboardOverlap } = useBottomInset();
+  const isShort = useIsShort();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View
@@ -26,6 +28,7 @@ export default function Screen({ footer, children, ...headerProps }) {
       </FooterHeightContext>
       {footer && (
         <KeyboardStickyView
+          enabled={!isShort}
           offset={{ opened: keyboardOverlap }}
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: bottomInset }]}

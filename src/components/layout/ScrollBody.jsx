@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { FooterHeightContext } from '../../contexts/FooterHeightContext';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { useContentPadding } from './useContentPadding';
+import { useIsShort } from './useIsShort';
 
 /** A Screen's scrolling content. It keeps the focused field above the keyboard and the footer. */
 export default function ScrollBody({
@@ -12,11 +13,12 @@ export default function ScrollBody({
   ...scrollViewProps
 }) {
   const footerHeight = useContext(FooterHeightContext);
+  const stickyFooterHeight = useIsShort() ? 0 : footerHeight;
   const padding = useContentPadding({ hasFloatingButton });
   return (
     <KeyboardAwareScrollView
       // The offset is measured from the caret, so it includes the rest of the field.
-      bottomOffset={footerHeight + SIZES.input}
+      bottomOffset={stickyFooterHeight + SIZES.input}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, padding, contentContainerStyle]}

@@ -12,10 +12,11 @@ import {
   TRANSITION_DURATION_MS,
 } from '../../theme/metrics';
 import IconButton from '../buttons/IconButton';
-import { useAnnouncement } from '../feedback/useAnnouncement';
 import AppText from '../text/AppText';
 import SheetScrollBody from './SheetScrollBody';
 import { useBottomInset } from './useBottomInset';
+import { useIsShort } from './useIsShort';
+import { useOverlayTitleFocus } from './useOverlayTitleFocus';
 import { useSheetMotion } from './useSheetMotion';
 
 export default function SheetPanel({
@@ -30,7 +31,8 @@ export default function SheetPanel({
   const styles = useStyles();
   const { bottomInset } = useBottomInset();
   const { dragGesture, motionStyle } = useSheetMotion(onClose);
-  useAnnouncement(title);
+  const titleRef = useOverlayTitleFocus(title);
+  const isFooterFixed = !useIsShort() || hasList;
 
   return (
     <Animated.View
@@ -53,6 +55,7 @@ export default function SheetPanel({
             <View style={styles.grabber} />
             <View style={styles.header}>
               <AppText
+                ref={titleRef}
                 role="heading"
                 variant="title"
                 numberOfLines={3}
@@ -72,9 +75,12 @@ export default function SheetPanel({
         {hasList ? (
           <View style={styles.listBody}>{children}</View>
         ) : (
-          <SheetScrollBody>{children}</SheetScrollBody>
+          <SheetScrollBody>
+            {children}
+            {!isFooterFixed && footer}
+          </SheetScrollBody>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && isFooterFixed && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </Animated.View>
   );
