@@ -1,4 +1,8 @@
-import { listDistinctItems, toItemSuggestion } from '../../src/domain/library';
+import {
+  createSuggestionSearch,
+  listDistinctItems,
+  toItemSuggestion,
+} from '../../src/domain/library';
 
 const NET_GBP = { currency: 'GBP', pricesIncludeTax: false };
 
@@ -48,6 +52,33 @@ describe('listDistinctItems', () => {
 
     expect(listDistinctItems(savedItems, NET_GBP)).toMatchObject([
       { currency: expectedCurrency },
+    ]);
+  });
+});
+
+describe('createSuggestionSearch', () => {
+  const savedItems = ['logo design', 'page design', 'app design', 'design'].map(
+    description => createSavedItem({ description, matchKey: description }),
+  );
+
+  function suggestDescriptions(query) {
+    const findSuggestions = createSuggestionSearch('lineItems', savedItems);
+    return findSuggestions(query).map(({ description }) => description);
+  }
+
+  test.each(['', 'des'])('offers the first three matches of %j', query => {
+    expect(suggestDescriptions(query)).toEqual([
+      'logo design',
+      'page design',
+      'app design',
+    ]);
+  });
+
+  test('offers an exact match before newer matches', () => {
+    expect(suggestDescriptions('Design ')).toEqual([
+      'design',
+      'logo design',
+      'page design',
     ]);
   });
 });

@@ -52,6 +52,12 @@ describe('matching', () => {
     expect(searchNumbers('web')).toEqual(['PR-0070', 'PR-0007', 'PR-0005']);
   });
 
+  test('counts toward maxCount only the matches of every word', () => {
+    expect(createProposalSearch(SUMMARIES)('acme logo', 1)).toMatchObject([
+      { number: 'PR-0017' },
+    ]);
+  });
+
   test('requires every word in the same proposal', () => {
     expect(searchNumbers('acme report')).toEqual([]);
   });
@@ -139,6 +145,14 @@ describe('indexing', () => {
     createTextSearch(clients, getSearchTexts)('');
 
     expect(getSearchTexts).not.toHaveBeenCalled();
+  });
+
+  test('reads no record after the match that reaches maxCount', () => {
+    const getSearchTexts = jest.fn(Object.values);
+
+    createTextSearch(clients, getSearchTexts)('a', 1);
+
+    expect(getSearchTexts.mock.calls).toEqual([[{ name: 'Acme' }]]);
   });
 
   test('reads only the new record after a write', () => {

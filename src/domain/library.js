@@ -1,5 +1,8 @@
+import { createMatchKey } from './matchKey';
+import { createTextSearch } from './search';
+
 /** What fits between a field and the keyboard on a small phone. */
-export const MAX_SUGGESTION_COUNT = 3;
+const MAX_SUGGESTION_COUNT = 3;
 
 /** The texts that a search reads, by list name. */
 export const SEARCH_TEXT_GETTERS = {
@@ -7,6 +10,28 @@ export const SEARCH_TEXT_GETTERS = {
   lineItems: item => [item.description],
   templates: template => [template.name],
 };
+
+/**
+ * Returns `findSuggestions(query)`, which returns the first few matches among `records`.
+ * The record named `query` comes first, or newer names that contain it could hide it.
+ */
+export function createSuggestionSearch(listName, records) {
+  const searchRecords = createTextSearch(
+    records,
+    SEARCH_TEXT_GETTERS[listName],
+  );
+  const recordsByMatchKey = new Map(
+    records.map(record => [record.matchKey, record]),
+  );
+
+  return function findSuggestions(query) {
+    const matches = searchRecords(query, MAX_SUGGESTION_COUNT);
+    const exactMatch = recordsByMatchKey.get(createMatchKey(query));
+    if (!exactMatch) return matches;
+    const otherMatches = matches.filter(record => record !== exactMatch);
+    return [exactMatch, ...otherMatches].slice(0, MAX_SUGGESTION_COUNT);
+  };
+}
 
 function isQuotedIn(item, { currency, pricesIncludeTax }) {
   return (

@@ -39,10 +39,20 @@ function getSearchIndex(getSearchTexts) {
   return indexesByGetter.get(getSearchTexts);
 }
 
+/** Like `values.filter(predicate)`, but stops at the `maxCount`th match. */
+function filterWithLimit(values, predicate, maxCount) {
+  const matches = [];
+  for (const value of values) {
+    if (matches.length === maxCount) break;
+    if (predicate(value)) matches.push(value);
+  }
+  return matches;
+}
+
 /**
- * Returns `searchRecords(query)`, which returns, in their given order, the
- * records whose texts contain every word of `query`. A word that no record
- * contains is treated as a typo.
+ * Returns `searchRecords(query, maxCount)`, which returns, in their given order,
+ * the records whose texts contain every word of `query`, up to the optional
+ * `maxCount`. A word that no record contains is treated as a typo.
  *
  * `getSearchTexts(record)` returns an array of strings or nulls. Searches with
  * the same function share one index, so records must be immutable.
@@ -67,17 +77,22 @@ export function createTextSearch(records, getSearchTexts) {
     return termsByWord.get(word);
   }
 
-  return function searchRecords(query) {
+  return function searchRecords(query, maxCount = Infinity) {
+    const words = [...new Set(normalizeSearchText(query).match(/\S+/g))];
     let matches = records;
-    for (const word of new Set(normalizeSearchText(query).match(/\S+/g))) {
+    for (const word of words) {
       const terms = getTerms(word);
       if (terms.length === 0 || matches.length === 0) return [];
-      matches = matches.filter(record => {
-        const text = getText(record);
-        return terms.some(term => text.includes(term));
-      });
+      matches = filterWithLimit(
+        matches,
+        record => {
+          const text = getText(record);
+          return terms.some(term => text.includes(term));
+        },
+        word === words.at(-1) ? maxCount : Infinity,
+      );
     }
-    return matches;
+    return matches.length > maxCount ? matches.slice(0, maxCount) : matches;
   };
 }
 

@@ -84,6 +84,18 @@ describe('the item editor', () => {
     expect(getDraft().lineItems).toMatchObject([HOSTING]);
   });
 
+  test('shows the details that a past item brings', async () => {
+    await renderItemsStep({}, library);
+    await pressButton('Add item');
+    await fillField('Description', 'host');
+
+    await pressButton(/^Hosting/);
+
+    expect(screen.getByLabelText('Details')).toHaveDisplayValue(
+      'Daily backups',
+    );
+  });
+
   test.each([{ currency: 'EUR' }, { currency: 'GBP', pricesIncludeTax: true }])(
     'leaves out the price for a proposal with %j',
     async pricing => {
@@ -131,6 +143,15 @@ describe('Add from past items', () => {
       HOSTING,
       { description: 'Design', unitPrice: 10000 },
     ]);
+  });
+
+  test('leaves out a price that was quoted in another currency', async () => {
+    const { getDraft } = await openPastItems({ currency: 'EUR' });
+
+    await userEvent.press(await findCheckbox(/^Hosting/));
+    await pressButton('Add 1 item');
+
+    expect(getDraft().lineItems).toMatchObject([{ ...HOSTING, unitPrice: 0 }]);
   });
 
   test('keeps an item checked while a search hides it', async () => {

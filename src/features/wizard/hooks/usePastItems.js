@@ -2,9 +2,12 @@ import { useMemo } from 'react';
 import { useLabels } from '../../../components/proposal/useLabels';
 import { listDistinctItems, toItemSuggestion } from '../../../domain/library';
 import { useLibraryList } from '../../../hooks/useLibraryList';
+import { useDraftField } from './useDraftField';
 
-/** Returns the saved items as a proposal in `currency` and this tax mode may use them. */
-export function usePastItems(currency, pricesIncludeTax) {
+/** Returns the saved items, priced only in the open draft's currency and tax mode. */
+export function usePastItems() {
+  const currency = useDraftField('currency');
+  const pricesIncludeTax = useDraftField('pricesIncludeTax');
   const labels = useLabels();
   const list = useLibraryList('lineItems');
   const records = useMemo(

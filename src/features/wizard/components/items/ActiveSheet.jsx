@@ -1,5 +1,5 @@
 import { useUndoableDelete } from '../../hooks/useUndoableDelete';
-import AddPastItemsSheet from './AddPastItemsSheet';
+import PastItemsSheet from '../library/PastItemsSheet';
 import DiscountSheet from './DiscountSheet';
 import ItemEditorSheet from './ItemEditorSheet';
 import ListMenuSheet from './ListMenuSheet';
@@ -13,7 +13,7 @@ const SHEETS_BY_NAME = {
   [SHEET_NAMES.DISCOUNT]: DiscountSheet,
   [SHEET_NAMES.ITEM_EDITOR]: ItemEditorSheet,
   [SHEET_NAMES.LIST_MENU]: ListMenuSheet,
-  [SHEET_NAMES.PAST_ITEMS]: AddPastItemsSheet,
+  [SHEET_NAMES.PAST_ITEMS]: PastItemsSheet,
   [SHEET_NAMES.SECTION_EDITOR]: SectionEditorSheet,
   [SHEET_NAMES.SECTION_MENU]: SectionMenuSheet,
   [SHEET_NAMES.TAX]: TaxSheet,

@@ -7,7 +7,7 @@ import TextField from '../../../../components/forms/TextField';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import { formatDecimalInput } from '../../../../domain/decimalInput';
 import { selectDraftCurrency } from '../../../../store/selectors/itemSelectors';
-import DescriptionSuggestions from './DescriptionSuggestions';
+import ItemSuggestions from '../library/ItemSuggestions';
 import ItemOptions from './ItemOptions';
 
 /** The fields of a `useItemForm(lineItem)` form. `priceInputProps` go to the unit price field. */
@@ -18,6 +18,7 @@ export default function ItemFields({ lineItem, priceInputProps }) {
   const descriptionRef = useRef(null);
   const quantityRef = useRef(null);
   const unitPriceRef = useRef(null);
+  const optionsRef = useRef(null);
   const [search, setSearch] = useState(null);
   const clearSearch = () => setSearch(null);
   const moneyInputFormat = formatter.getMoneyInputFormat(currency);
@@ -28,6 +29,12 @@ export default function ItemFields({ lineItem, priceInputProps }) {
     else if (lineItem.unitPrice === 0) unitPriceRef.current.focus();
   }, [lineItem]);
 
+  // Details written for another client must not reach the PDF unseen.
+  function revealSuggestion({ details }) {
+    if (details) optionsRef.current.expand();
+    quantityRef.current.focus();
+  }
+
   return (
     <>
       <TextField
@@ -36,9 +43,9 @@ export default function ItemFields({ lineItem, priceInputProps }) {
         label={t('items.fields.description')}
         onChangeText={query => setSearch({ lineItemId: lineItem.id, query })}
       />
-      <DescriptionSuggestions
+      <ItemSuggestions
         query={search?.lineItemId === lineItem.id ? search.query : ''}
-        onFilled={() => quantityRef.current.focus()}
+        onFilled={revealSuggestion}
       />
       <FieldRow>
         <DecimalField
@@ -75,7 +82,7 @@ export default function ItemFields({ lineItem, priceInputProps }) {
           onFocus={clearSearch}
         />
       </FieldRow>
-      <ItemOptions key={lineItem.id} lineItem={lineItem} />
+      <ItemOptions key={lineItem.id} ref={optionsRef} lineItem={lineItem} />
     </>
   );
 }

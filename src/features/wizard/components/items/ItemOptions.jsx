@@ -17,13 +17,14 @@ const OPTION_FIELDS = [
 ];
 
 /** The item form's "More options", which start expanded when `lineItem` uses one. */
-export default function ItemOptions({ lineItem }) {
+export default function ItemOptions({ ref, lineItem }) {
   const { t } = useTranslation();
   const sections = useSelector(selectSections);
   const hasSections = sections.length > 0;
 
   return (
     <MoreOptions
+      ref={ref}
       fieldNames={OPTION_FIELDS}
       summary={
         hasSections

@@ -1,31 +1,44 @@
+import { useFormContext } from 'react-hook-form';
 import ListGroup from '../../../../components/layout/ListGroup';
 import ListRow from '../../../../components/layout/ListRow';
-import { useLibrarySearch } from '../../../../components/library/useLibrarySearch';
-import { MAX_SUGGESTION_COUNT } from '../../../../domain/library';
+import { useFormatter } from '../../../../contexts/FormatterContext';
+import { formatAmountInput } from '../../../../domain/schemas/lineItemSchema';
+import { useDraftField } from '../../hooks/useDraftField';
 import { usePastItems } from '../../hooks/usePastItems';
+import { useSuggestions } from '../../hooks/useSuggestions';
 
-/** Past items that match `query`. An empty query gets none. */
-export default function ItemSuggestions({
-  query,
-  currency,
-  pricesIncludeTax,
-  onSelect,
-}) {
-  const { list, toSuggestion, getRowProps } = usePastItems(
-    currency,
-    pricesIncludeTax,
-  );
-  const matches = useLibrarySearch('lineItems', list.records, query);
-  if (query.trim() === '' || matches.length === 0) return null;
+/** Offers the past items that match a non-blank `query`, and fills the enclosing item form with the chosen one. */
+export default function ItemSuggestions({ query, onFilled }) {
+  const formatter = useFormatter();
+  const { setValue } = useFormContext();
+  const currency = useDraftField('currency');
+  const { list, toSuggestion, getRowProps } = usePastItems();
+  const records = useSuggestions('lineItems', list.records, query);
+  if (query.trim() === '' || records.length === 0) return null;
+
+  function setField(name, value) {
+    setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function fillForm(suggestion) {
+    const { description, details, unit, billingPeriod, unitPrice } = suggestion;
+    setField('description', description);
+    setField('details', details ?? '');
+    setField('unit', unit ?? '');
+    setField('billingPeriod', billingPeriod);
+    if (unitPrice !== null)
+      setField('unitPrice', formatAmountInput(unitPrice, currency, formatter));
+    onFilled(suggestion);
+  }
 
   return (
     <ListGroup>
-      {matches.slice(0, MAX_SUGGESTION_COUNT).map(record => (
+      {records.map(record => (
         <ListRow
           key={record.id}
           {...getRowProps(record)}
           trailing={null}
-          onPress={() => onSelect(toSuggestion(record))}
+          onPress={() => fillForm(toSuggestion(record))}
         />
       ))}
     </ListGroup>

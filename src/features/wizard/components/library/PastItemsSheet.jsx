@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Button from '../../../../components/buttons/Button';
 import Notice from '../../../../components/feedback/Notice';
 import { useDiscardConfirmation } from '../../../../components/feedback/useDiscardConfirmation';
@@ -7,25 +8,31 @@ import CheckboxRow from '../../../../components/forms/CheckboxRow';
 import Sheet from '../../../../components/layout/Sheet';
 import LibraryList from '../../../../components/library/LibraryList';
 import { MAX_LINE_ITEM_COUNT } from '../../../../domain/limits';
+import { insertLineItems } from '../../../../domain/lineItems';
+import { selectLineItemCount } from '../../../../store/selectors/itemSelectors';
 import { usePastItems } from '../../hooks/usePastItems';
+import { usePricingEditor } from '../../hooks/usePricingEditor';
 
-/** Passes up to `maxCount` past items to `onAdd`, in the order in which they were checked. */
-export default function PastItemsSheet({
-  currency,
-  pricesIncludeTax,
-  maxCount,
-  onAdd,
-  onClose,
-}) {
+/** Adds past items to the draft, in the order in which they were checked. */
+export default function PastItemsSheet({ onClose }) {
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
-  const { list, toSuggestion, getRowProps } = usePastItems(
-    currency,
-    pricesIncludeTax,
-  );
+  const { createLineItem, updatePricing } = usePricingEditor();
+  const { list, toSuggestion, getRowProps } = usePastItems();
+  const lineItemCount = useSelector(selectLineItemCount);
   const [checkedRecords, setCheckedRecords] = useState([]);
   const checkedCount = checkedRecords.length;
-  const isAtLimit = checkedCount >= maxCount;
+  const isAtLimit = lineItemCount + checkedCount >= MAX_LINE_ITEM_COUNT;
+
+  function addCheckedItems() {
+    const lineItems = checkedRecords
+      .map(toSuggestion)
+      .map(fields =>
+        createLineItem({ ...fields, unitPrice: fields.unitPrice ?? 0 }),
+      );
+    if (updatePricing(pricing => insertLineItems(pricing, lineItems)))
+      onClose();
+  }
 
   async function requestClose() {
     if (checkedCount === 0 || (await confirmDiscard())) onClose();
@@ -67,7 +74,7 @@ export default function PastItemsSheet({
             : t('library.pastItems.select')
         }
         isDisabled={checkedCount === 0}
-        onPress={() => onAdd(checkedRecords.map(toSuggestion))}
+        onPress={addCheckedItems}
       />
     </>
   );
