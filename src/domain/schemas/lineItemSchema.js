@@ -73,6 +73,10 @@ export function formatAmountInput(amount, currency, formatter) {
 export function toLineItemFormValues(lineItem, currency, formatter) {
   const formatPercentInput = percent =>
     formatDecimalInput(percent, formatter.percentInputFormat);
+  const taxMode = getLineTaxMode(lineItem);
+  // The zeros of an untaxed line must not become its own rates in the custom mode.
+  const formatRateInput = rate =>
+    taxMode === TAX_MODES.CUSTOM ? formatPercentInput(rate) : '';
   return {
     ...lineItem,
     details: lineItem.details ?? '',
@@ -86,9 +90,9 @@ export function toLineItemFormValues(lineItem, currency, formatter) {
       lineItem.discountPct === '0'
         ? ''
         : formatPercentInput(lineItem.discountPct),
-    taxMode: getLineTaxMode(lineItem),
-    taxRate: formatPercentInput(lineItem.taxRate),
-    secondTaxRate: formatPercentInput(lineItem.secondTaxRate),
+    taxMode,
+    taxRate: formatRateInput(lineItem.taxRate),
+    secondTaxRate: formatRateInput(lineItem.secondTaxRate),
   };
 }
 
