@@ -88,4 +88,13 @@ describe('findClientMention', () => {
 
     expect(findClientMention(proposal)).toBe(expectedName);
   });
+
+  test.each([
+    ['Marketing plan', undefined],
+    ['Mark’s kitchen', 'Mark'],
+  ])('matches whole words of %j', (title, expectedName) => {
+    const proposal = { ...CONTENT_DEFAULTS, clientContact: 'Mark', title };
+
+    expect(findClientMention(proposal)).toBe(expectedName);
+  });
 });

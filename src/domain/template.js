@@ -21,18 +21,24 @@ export function toTemplateContent(proposal) {
   ]);
 }
 
+/** Returns `text` with one space around each word, so that " mark " is not found in " marketing ". */
+function delimitWords(text) {
+  return ` ${createMatchKey(text)} `.replace(/[^\p{L}\p{N}]+/gu, ' ');
+}
+
 /** Returns the client's or the contact's name if a template of `proposal` would contain it. */
 export function findClientMention(proposal) {
-  const templateText = createMatchKey(
+  const templateText = delimitWords(
     [
       ...TEXT_FIELDS.map(field => proposal[field]),
       ...proposal.sections.map(({ title }) => title),
       ...proposal.lineItems.flatMap(line => [line.description, line.details]),
     ].join('\n'),
   );
-  return [proposal.clientName, proposal.clientContact].find(
-    name => name?.trim() && templateText.includes(createMatchKey(name)),
-  );
+  return [proposal.clientName, proposal.clientContact].find(name => {
+    const nameText = delimitWords(name ?? '');
+    return nameText !== ' ' && templateText.includes(nameText);
+  });
 }
 
 function removeTaxRates(lineItem) {
