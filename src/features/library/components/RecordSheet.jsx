@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import IconButton from '../../../components/buttons/IconButton';
@@ -63,7 +63,7 @@ export default function RecordSheet({
       form={form}
       headerActions={
         <IconButton
-          icon={Trash2}
+          icon={Trash}
           color="error"
           label={t('common.delete')}
           onPress={requestDelete}
