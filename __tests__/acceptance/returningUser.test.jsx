@@ -1,15 +1,16 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createAccount,
   createAccountAtFreeLimit,
   renderAppAtFreeLimit,
 } from '../support/accountFixtures';
-import { pressButton } from '../support/controls';
+import { fillField, pressButton } from '../support/controls';
 import { dumpDatabase } from '../support/databaseFaults';
 import { runRowAction } from '../support/historyScreen';
 import { renderApp } from '../support/renderApp';
+import { createLineItem } from '../support/storeFixtures';
 
-test('free proposal limit: opens the paywall at three proposals, and creates one after a deletion', async () => {
+test('7. Free proposal limit: the paywall opens at three proposals, and a deletion allows another', async () => {
   const { selectRows } = await renderAppAtFreeLimit();
 
   await pressButton('New proposal');
@@ -35,7 +36,7 @@ test('free proposal limit: opens the paywall at three proposals, and creates one
   ]);
 });
 
-test('premium unlock: allows a fourth proposal and a second profile after a purchase', async () => {
+test('8. Premium unlock: a purchase allows a fourth proposal and a second profile', async () => {
   const { selectRows } = await renderAppAtFreeLimit();
   await pressButton('New proposal');
 
@@ -45,10 +46,7 @@ test('premium unlock: allows a fourth proposal and a second profile after a purc
   await pressButton('Close');
   await pressButton('Company profiles');
   await pressButton('Add');
-  await userEvent.paste(
-    screen.getByLabelText('Company name'),
-    'Northline Workshops',
-  );
+  await fillField('Company name', 'Northline Workshops');
   await pressButton('Save');
 
   expect(await screen.findByText('Profile saved')).toBeOnTheScreen();
@@ -59,7 +57,7 @@ test('premium unlock: allows a fourth proposal and a second profile after a purc
   expect(await selectRows('SELECT id FROM companyProfile')).toHaveLength(2);
 });
 
-test('profile in use: blocks deleting a profile that two proposals use, and names the count', async () => {
+test('9. Profile in use: deleting a profile that two proposals use is blocked, with the count', async () => {
   const { services, addProposal, selectRows } = await createAccount();
   await addProposal();
   await addProposal();
@@ -77,7 +75,38 @@ test('profile in use: blocks deleting a profile that two proposals use, and name
   expect(await selectRows('SELECT id FROM companyProfile')).toHaveLength(1);
 });
 
-test('offline purchase: shows an error toast and changes nothing when purchasing offline', async () => {
+test('10. Duplicate: accepted PR-0002 gives a draft with the next number and the same items', async () => {
+  const { services, addProposal, getProposal, selectRows } =
+    await createAccount();
+  const lines = [
+    { description: 'Workshop', quantity: '2', unit: 'days', unitPrice: 90000 },
+    {
+      description: 'Design',
+      quantity: '2.5',
+      unitPrice: 10000,
+      discountPct: '10',
+    },
+  ];
+  await addProposal();
+  await addProposal({
+    status: 'Accepted',
+    lineItems: lines.map(createLineItem),
+  });
+  await renderApp(services);
+
+  await runRowAction(/Accepted, PR-0002/, 'Duplicate');
+
+  await screen.findByText('Duplicated as PR-0003');
+  const [{ id }] = await selectRows(
+    "SELECT id FROM proposal WHERE number = 'PR-0003'",
+  );
+  expect(await getProposal(id)).toMatchObject({
+    status: 'Draft',
+    lineItems: lines,
+  });
+});
+
+test('11. Offline purchase: an error toast appears and nothing changes', async () => {
   const { services } = await createAccountAtFreeLimit();
   services.billing.setUnavailable(true);
   await renderApp(services);
