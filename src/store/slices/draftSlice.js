@@ -57,9 +57,10 @@ const initialState = {
   unsavedChanges: {},
   hasSaveFailed: false,
   wasMarkedSent: false,
+  stepDirection: null,
 };
 
-/** The wizard's working copy of one proposal, which runs ahead of the database. */
+/** The wizard's working copy of one proposal, including its unsaved changes. */
 const draftSlice = createSlice({
   name: 'draft',
   initialState,
@@ -75,6 +76,8 @@ const draftSlice = createSlice({
     },
     /** Only a Draft stores its step, so paging through a sent proposal writes nothing. */
     changeStep(state, { payload: step }) {
+      state.stepDirection =
+        step > state.proposal.wizardStep ? 'forward' : 'backward';
       state.proposal.wizardStep = step;
       if (state.proposal.status === STATUS.DRAFT)
         state.unsavedChanges.wizardStep = step;
@@ -115,6 +118,7 @@ export const { openDraft, changeDraft, changeStep } = draftSlice.actions;
 export const selectDraft = state => state.draft.proposal;
 export const selectHasSaveFailed = state => state.draft.hasSaveFailed;
 export const selectWasMarkedSent = state => state.draft.wasMarkedSent;
+export const selectStepDirection = state => state.draft.stepDirection;
 
 export function selectHasUnsavedChanges(state) {
   return Object.keys(state.draft.unsavedChanges).length > 0;

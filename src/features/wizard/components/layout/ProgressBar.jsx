@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppPressable from '../../../../components/buttons/AppPressable';
+import { useAnnouncement } from '../../../../components/feedback/useAnnouncement';
 import { useIsNarrow } from '../../../../components/layout/useIsNarrow';
 import AppText from '../../../../components/text/AppText';
 import { WIZARD_STEPS } from '../../../../domain/proposal';
@@ -24,6 +25,9 @@ export default function ProgressBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const getStepLabel = ({ step, nameKey }) =>
+    t('wizard.stepLabel', { step, stepCount: STEPS.length, name: t(nameKey) });
+  useAnnouncement(getStepLabel(STEPS[currentStep - 1]));
 
   return (
     <View role="tablist" style={styles.steps}>
@@ -33,11 +37,7 @@ export default function ProgressBar({
           <AppPressable
             key={step}
             role="tab"
-            aria-label={t('wizard.stepLabel', {
-              step,
-              stepCount: STEPS.length,
-              name: t(nameKey),
-            })}
+            aria-label={getStepLabel({ step, nameKey })}
             aria-selected={isCurrent}
             // `isDisabled` would dim the names, which also show what comes next.
             disabled={step > lastEnabledStep}

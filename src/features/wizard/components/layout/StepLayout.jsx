@@ -15,11 +15,12 @@ import { useSaveStatus } from '../../hooks/useSaveStatus';
 import PreviewShortcut from './PreviewShortcut';
 import ProgressBar from './ProgressBar';
 import SaveFailureNotice from './SaveFailureNotice';
+import StepTransition from './StepTransition';
 
 /**
  * The header, progress bar and footer around a step. `summary` goes above the
  * buttons, `leadingButton` before Next, and `nextButtonProps` override Next's.
- * `onStepChange(step)` takes over the move to another step.
+ * `onStepChange(step)` replaces `openStep` for Back, Next and the progress bar.
  */
 export default function StepLayout({
   summary,
@@ -84,7 +85,7 @@ export default function StepLayout({
         lastEnabledStep={firstIssue?.step ?? WIZARD_STEPS.TERMS}
         onSelect={selectStep}
       />
-      {children}
+      <StepTransition>{children}</StepTransition>
     </Screen>
   );
 }
