@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { fillField, pressButton } from '../../support/controls';
 import { dumpDatabase } from '../../support/databaseFaults';
+import { findShownJob } from '../../support/proposalScreens';
 import { triggerSystemBack } from '../../support/systemEvents';
 import {
   getStepTab,
@@ -30,6 +32,16 @@ test('opens a step from the progress bar', async () => {
   ).toBeOnTheScreen();
 });
 
+test('announces the new step to a screen reader', async () => {
+  await renderWizard({ wizardStep: 2 });
+
+  await pressButton('Next');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Step 3 of 5, Scope',
+  );
+});
+
 test('disables the steps after an invalid one', async () => {
   await renderWizard({ lineItems: [] });
 
@@ -49,10 +61,23 @@ test('previews text that was typed a moment before', async () => {
 
   await pressButton('Preview');
 
-  const { uri } = (await screen.findByTestId('pdf-view')).props;
-  expect(services.pdfPrinter.jobsByUri.get(uri).html).toContain(
-    'Twelve layouts',
+  expect((await findShownJob(services)).html).toContain('Twelve layouts');
+});
+
+test('previews a word that is autocorrected as the keyboard closes', async () => {
+  const { services } = await renderWizard({ wizardStep: 3, scope: 'Layuots' });
+  let finishDismissal;
+  KeyboardController.dismiss.mockReturnValueOnce(
+    new Promise(resolve => {
+      finishDismissal = resolve;
+    }),
   );
+  await pressButton('Preview');
+
+  await fireEventAsync.changeText(screen.getByLabelText('Scope'), 'Layouts');
+  finishDismissal();
+
+  expect((await findShownJob(services)).html).toContain('Layouts');
 });
 
 test('returns from the preview to the same step', async () => {
@@ -142,6 +167,16 @@ describe('a sent proposal', () => {
 if (Platform.OS === 'android') {
   test('goes to the previous step on Back', async () => {
     await renderWizard({ wizardStep: 2 });
+    await pressButton('Next');
+
+    await triggerSystemBack();
+
+    expect(getStepTab('Client')).toBeSelected();
+  });
+
+  test('goes to the previous step on Back among the steps before the resumed one', async () => {
+    await renderWizard({ wizardStep: 4 });
+    await pressStep('Client');
     await pressButton('Next');
 
     await triggerSystemBack();

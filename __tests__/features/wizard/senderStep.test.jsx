@@ -108,6 +108,14 @@ describe('profile creation', () => {
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
+  test('says that an invalid first profile was not saved', async () => {
+    await renderNewProposal({ services: createTestServices() });
+
+    await pressButton('Create profile');
+
+    expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen();
+  });
+
   test('selects a further profile once it is created', async () => {
     await renderNewProposal(await createStoreWithTwoSenders());
     await pressButton('New company profile');

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import TextField from '../../../../components/forms/TextField';
 import ScrollBody from '../../../../components/layout/ScrollBody';
 import { termsStepSchema } from '../../../../domain/schemas/proposalSchemas';
-import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { saveDraft } from '../../../../store/slices/draftSlice';
-import { useDraftField } from '../../hooks/useDraftField';
 import { finishProposal } from '../../../../store/slices/proposalsSlice';
+import { useActionAfterSave } from '../../hooks/useActionAfterSave';
+import { useDraftField } from '../../hooks/useDraftField';
 import { useExitToPreview } from '../../hooks/useExitToPreview';
 import { useStepForm } from '../../hooks/useStepForm';
 import StepLayout from '../layout/StepLayout';
@@ -22,9 +20,7 @@ export default function TermsStep() {
   const proposalId = useDraftField('id');
   const { control } = useStepForm(termsStepSchema);
 
-  const [finishWizard, isFinishing] = useAsyncAction(async () => {
-    Keyboard.dismiss();
-    await dispatch(saveDraft()).unwrap();
+  const [finishWizard, isFinishing] = useActionAfterSave(async () => {
     await dispatch(finishProposal(proposalId)).unwrap();
     exitToPreview();
   });
