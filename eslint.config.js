@@ -153,6 +153,11 @@ module.exports = defineConfig([
             'Property[key.name=/^(signDisplay|notation)$/], Literal[value="narrowSymbol"]',
           message: `Intl.NumberFormat option: ${HERMES_MESSAGE}`,
         },
+        {
+          selector:
+            'MemberExpression[property.name!="next"] > CallExpression.object[callee.object.name!="Object"][callee.property.name=/^(entries|keys|matchAll|values)$/]',
+          message: `Iterator helper: ${HERMES_MESSAGE}`,
+        },
       ],
     },
   },
