@@ -1,6 +1,8 @@
 import { listNormalizedWords, normalizeSearchText } from './searchText';
 import { findClosestWords, isCorrectableWord } from './spelling';
 
+const CHUNK_SIZE = 32;
+
 /** Reads each record when a query first needs it, and caches the result by the record's identity. */
 function createSearchIndex(getSearchTexts) {
   const textsByRecord = new WeakMap();
@@ -39,14 +41,21 @@ function getSearchIndex(getSearchTexts) {
   return indexesByGetter.get(getSearchTexts);
 }
 
-/** Like `values.filter(predicate)`, but stops at the `maxCount`th match. */
-function filterWithLimit(values, predicate, maxCount) {
-  const matches = [];
-  for (const value of values) {
-    if (matches.length === maxCount) break;
-    if (predicate(value)) matches.push(value);
+/** Groups `records` under their joined text, so that one `includes` call can rule out a whole group. */
+function createChunks(records, getText) {
+  const chunks = [];
+  for (let index = 0; index < records.length; index += CHUNK_SIZE) {
+    const chunkRecords = records.slice(index, index + CHUNK_SIZE);
+    chunks.push({
+      records: chunkRecords,
+      text: chunkRecords.map(getText).join(' '),
+    });
   }
-  return matches;
+  return chunks;
+}
+
+function includesAnyTerm(text, terms) {
+  return terms.some(term => text.includes(term));
 }
 
 /**
@@ -60,39 +69,48 @@ function filterWithLimit(values, predicate, maxCount) {
 export function createTextSearch(records, getSearchTexts) {
   const { getText, getVocabulary } = getSearchIndex(getSearchTexts);
   const termsByWord = new Map();
-  const isInUse = word =>
-    records.some(record => getText(record).includes(word));
+  let chunks;
+  let vocabulary;
+  const isInUse = word => chunks.some(({ text }) => text.includes(word));
+
+  function correctWord(word) {
+    vocabulary ??= getVocabulary(records);
+    return findClosestWords(word, vocabulary, isInUse);
+  }
 
   /** Returns the terms of which a record must contain one to match `word`. */
   function getTerms(word) {
     if (!termsByWord.has(word)) {
       const isTypo = isCorrectableWord(word) && !isInUse(word);
-      termsByWord.set(
-        word,
-        isTypo
-          ? findClosestWords(word, getVocabulary(records), isInUse)
-          : [word],
-      );
+      termsByWord.set(word, isTypo ? correctWord(word) : [word]);
     }
     return termsByWord.get(word);
   }
 
-  return function searchRecords(query, maxCount = Infinity) {
-    const words = [...new Set(normalizeSearchText(query).match(/\S+/g))];
-    let matches = records;
+  /** Returns the chunks or records whose text matches every word. */
+  function filterByWords(values, getValueText, words) {
+    let matches = values;
     for (const word of words) {
+      if (matches.length === 0) break;
       const terms = getTerms(word);
-      if (terms.length === 0 || matches.length === 0) return [];
-      matches = filterWithLimit(
-        matches,
-        record => {
-          const text = getText(record);
-          return terms.some(term => text.includes(term));
-        },
-        word === words.at(-1) ? maxCount : Infinity,
+      matches = matches.filter(value =>
+        includesAnyTerm(getValueText(value), terms),
       );
     }
-    return matches.length > maxCount ? matches.slice(0, maxCount) : matches;
+    return matches;
+  }
+
+  return function searchRecords(query, maxCount = Infinity) {
+    const words = new Set(normalizeSearchText(query).match(/\S+/g));
+    if (words.size === 0) return records.slice(0, maxCount);
+
+    chunks ??= createChunks(records, getText);
+    const matches = [];
+    for (const chunk of filterByWords(chunks, ({ text }) => text, words)) {
+      if (matches.length >= maxCount) break;
+      matches.push(...filterByWords(chunk.records, getText, words));
+    }
+    return matches.slice(0, maxCount);
   };
 }
 
