@@ -1,12 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import Divider from '../layout/Divider';
+import RecyclerList from '../layout/RecyclerList';
 import SectionLabel from '../layout/SectionLabel';
-
-// FlashList would otherwise keep a visible row in position while a search changes the rows above it.
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 const getRecordId = record => record.id;
 
@@ -34,16 +31,13 @@ export default function CardList({
   );
 
   return (
-    <FlashList
+    <RecyclerList
       ref={ref}
       data={records}
       renderItem={renderItem}
       keyExtractor={getRecordId}
       ListHeaderComponent={<SectionLabel title={title} style={styles.title} />}
       contentContainerStyle={{ paddingBottom: bottomPadding }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
     />
   );
 }

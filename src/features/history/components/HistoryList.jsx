@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import RecyclerList from '../../../components/layout/RecyclerList';
 import { useContentPadding } from '../../../components/layout/useContentPadding';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
@@ -12,9 +12,6 @@ import HistoryRow from './HistoryRow';
 import NoResults from './NoResults';
 import OverviewCard from './OverviewCard';
 
-// FlashList would otherwise follow a visible row when an edit or a filter moves it.
-const NO_SCROLL_ANCHORING = { disabled: true };
-
 const getRowKey = summary => summary.id;
 
 export default function HistoryList({ summaries }) {
@@ -24,7 +21,7 @@ export default function HistoryList({ summaries }) {
   const [openRowId, setOpenRowId] = useState(null);
 
   return (
-    <FlashList
+    <RecyclerList
       data={filter.getMatches(filter.status)}
       keyExtractor={getRowKey}
       renderItem={({ item }) => (
@@ -45,9 +42,6 @@ export default function HistoryList({ summaries }) {
       ListFooterComponent={FreeUsageNotice}
       ListEmptyComponent={<NoResults filter={filter} />}
       contentContainerStyle={padding}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => setOpenRowId(null)}
     />
   );

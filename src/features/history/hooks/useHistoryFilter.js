@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { groupBy } from '../../../domain/objects';
 import { createProposalSearch } from '../../../domain/search';
 import { useBackgroundIndexing } from './useBackgroundIndexing';
@@ -7,7 +7,6 @@ import { useBackgroundIndexing } from './useBackgroundIndexing';
 export function useHistoryFilter(summaries) {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState(null);
-  const deferredQuery = useDeferredValue(query);
   const startIndexing = useBackgroundIndexing(summaries);
 
   const searchProposals = useMemo(
@@ -15,8 +14,8 @@ export function useHistoryFilter(summaries) {
     [summaries],
   );
   const matches = useMemo(
-    () => searchProposals(deferredQuery),
-    [searchProposals, deferredQuery],
+    () => searchProposals(query),
+    [searchProposals, query],
   );
   const matchesByStatus = useMemo(
     () => groupBy(matches, summary => summary.status).set(null, matches),

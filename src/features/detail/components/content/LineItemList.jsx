@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
 import { useState } from 'react';
@@ -7,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../../components/buttons/Button';
 import Card from '../../../../components/layout/Card';
 import Divider from '../../../../components/layout/Divider';
+import RecyclerList from '../../../../components/layout/RecyclerList';
 import { useContentPadding } from '../../../../components/layout/useContentPadding';
 import TotalsSummary from '../../../../components/proposal/TotalsSummary';
 import AppText from '../../../../components/text/AppText';
@@ -51,11 +51,10 @@ export default function LineItemList({
   }
 
   return (
-    <FlashList
+    <RecyclerList
       data={isCollapsed ? lineItems.slice(0, COLLAPSED_LINE_COUNT) : lineItems}
       keyExtractor={lineItem => lineItem.id}
       renderItem={renderLineItem}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
       ListHeaderComponent={
         <View style={styles.cards}>
