@@ -11,10 +11,13 @@ export async function pressStep(stepName) {
   await userEvent.press(getStepTab(stepName));
 }
 
-/** Launches the app and opens the wizard on proposal PR-0001. */
-export async function launchAndEdit(services, { isSent = false } = {}) {
+/** Launches the app and opens the wizard on the proposal with `number`. */
+export async function launchAndEdit(
+  services,
+  { number = 'PR-0001', isSent = false } = {},
+) {
   const app = await renderApp(services);
-  await pressButton(/PR-0001/);
+  await pressButton(new RegExp(number));
   await pressButton('Edit');
   if (isSent) await pressButton('Edit');
   await screen.findAllByRole('tab');
@@ -24,8 +27,9 @@ export async function launchAndEdit(services, { isSent = false } = {}) {
 /** Stores an exportable proposal with `fields`, and opens the wizard on it. */
 export async function renderWizard(fields = {}, testStore) {
   testStore ??= await createTestStore(createTestServices());
-  const { id } = await testStore.addProposal(fields);
+  const { id, number } = await testStore.addProposal(fields);
   const app = await launchAndEdit(testStore.services, {
+    number,
     isSent: Boolean(fields.status),
   });
   return { ...app, getStoredProposal: () => testStore.getProposal(id) };
