@@ -36,6 +36,33 @@ test('a line is dragged within its section', async ({ page }) => {
   ]);
 });
 
+test('a line released exactly on its target is moved', async ({ page }) => {
+  const rowHeight = 66;
+  // The gesture measures from the first mouse step beyond its activation distance.
+  const activationDistance = 12;
+  const translatedCell = page.locator(`[style*="translateY(${rowHeight}px)"]`);
+  const handle = page.getByTestId('drag-handle').first();
+  await handle.hover();
+  const { x, y, width, height } = await handle.boundingBox();
+  await dragLine(page, 0, 60);
+  await page.mouse.move(
+    x + width / 2,
+    y + height / 2 + activationDistance + rowHeight,
+  );
+  await expect(translatedCell).toBeVisible();
+
+  await page.mouse.up();
+
+  await expect(getRows(page)).toHaveText([
+    /^Design£300/,
+    /^Layouts/,
+    /^Sketches/,
+    /^Build£400/,
+    /^Storefront/,
+  ]);
+  await expect(translatedCell).toBeHidden();
+});
+
 test('a line dragged to another section counts in its subtotal', async ({
   page,
 }) => {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { ROW_TYPES } from '../../../../domain/itemRows';
 import { SPACING } from '../../../../theme/metrics';
+import { useDropFallback } from '../../hooks/useDropFallback';
 import { useItemReorder } from '../../hooks/useItemReorder';
 import { useScrollOnAppend } from '../../hooks/useScrollOnAppend';
 import DiscountRow from './DiscountRow';
@@ -16,6 +17,7 @@ const DRAG_ANIMATIONS = { opacity: 1 };
 /** `rows` is the result of `buildItemRows`. */
 function ItemList({ rows, onAddItem, onOpenSheet }) {
   const { panGesture, notifyDragChange, moveRow } = useItemReorder(rows.length);
+  const dropProps = useDropFallback(moveRow);
   const scrollProps = useScrollOnAppend(rows);
 
   function renderRow({ item: row, index }) {
@@ -44,7 +46,6 @@ function ItemList({ rows, onAddItem, onOpenSheet }) {
   return (
     <ReorderableList
       data={rows}
-      keyExtractor={row => row.id}
       renderItem={renderRow}
       ListHeaderComponent={<ItemsHeader onOpenSheet={onOpenSheet} />}
       ListHeaderComponentStyle={
@@ -56,10 +57,10 @@ function ItemList({ rows, onAddItem, onOpenSheet }) {
       shouldUpdateActiveItem
       onDragStart={notifyDragChange}
       onIndexChange={notifyDragChange}
-      onReorder={moveRow}
       alwaysBounceVertical={false}
       style={styles.list}
       contentContainerStyle={styles.content}
+      {...dropProps}
       {...scrollProps}
     />
   );
