@@ -179,7 +179,7 @@ describe('Add from past items', () => {
 
     expect(await findCheckbox(/^Design/)).toBeDisabled();
     expect(
-      screen.getByText('A proposal holds at most 500 items.'),
+      screen.getByText('A proposal can have at most 500 items.'),
     ).toBeOnTheScreen();
   });
 });

@@ -62,8 +62,8 @@ export default function PastItemsSheet({ onClose }) {
       {isAtLimit && (
         <Notice
           tone="warning"
-          message={t('library.pastItems.limit', {
-            maxCount: MAX_LINE_ITEM_COUNT,
+          message={t('validation.tooManyLineItems', {
+            max: MAX_LINE_ITEM_COUNT,
           })}
         />
       )}
