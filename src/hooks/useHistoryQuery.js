@@ -1,28 +1,13 @@
-import { useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { selectHistoryChanges } from '../store/slices/historySlice';
 import { useFocusedSelector } from './useFocusedSelector';
+import { useThunkQuery } from './useThunkQuery';
 
 /**
- * Dispatches the memoized `thunkAction`, and again once a proposal has changed and
- * the screen is focused. Returns `{ data, hasFailed, retryQuery }`, where `data`
- * is undefined at first and then keeps its last value during a reload.
+ * `useThunkQuery` that reloads once a proposal has changed and the screen is
+ * focused. After an error there is no `data`, as its figures would be outdated.
  */
-export function useHistoryQuery(thunkAction) {
-  const dispatch = useDispatch();
+export function useHistoryQuery(thunk, argument) {
   const historyChanges = useFocusedSelector(selectHistoryChanges);
-  const [retryCount, setRetryCount] = useState(0);
-  const [result, setResult] = useState({ hasFailed: false });
-
-  // The database runs one transaction at a time, so results arrive in request order.
-  useEffect(() => {
-    dispatch(thunkAction)
-      .unwrap()
-      .then(
-        data => setResult({ data, hasFailed: false }),
-        () => setResult({ hasFailed: true }),
-      );
-  }, [dispatch, thunkAction, historyChanges, retryCount]);
-
-  return { ...result, retryQuery: () => setRetryCount(retryCount + 1) };
+  const { data, error, retry } = useThunkQuery(thunk, argument, historyChanges);
+  return { data: error ? undefined : data, error, retry };
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLabels } from '../../../components/proposal/useLabels';
 import { useFormatter } from '../../../contexts/FormatterContext';
@@ -12,9 +11,7 @@ export function useOverviewLabels(defaultCurrency) {
   const { formatPercent } = useFormatter();
   const { formatDisplayTotals } = useLabels();
   const today = useToday();
-  const { data: overview } = useHistoryQuery(
-    useMemo(() => loadOverview(today), [today]),
-  );
+  const { data: overview } = useHistoryQuery(loadOverview, today);
   if (!overview) return { awaitingNotes: [] };
 
   const { awaiting, winRate, followUpCount } = overview;

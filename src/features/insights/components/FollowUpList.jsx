@@ -18,18 +18,19 @@ export default function FollowUpList() {
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const {
     data: followUps,
-    hasFailed,
-    retryQuery,
+    error,
+    retry,
   } = useHistoryQuery(
-    useMemo(() => loadFollowUps({ today, maxCount }), [today, maxCount]),
+    loadFollowUps,
+    useMemo(() => ({ today, maxCount }), [today, maxCount]),
   );
 
-  if (hasFailed) {
+  if (error) {
     return (
       <Notice
         tone="error"
         message={t('insights.followUp.loadFailed')}
-        action={{ label: t('common.retry'), onPress: retryQuery }}
+        action={{ label: t('common.retry'), onPress: retry }}
       />
     );
   }

@@ -19,27 +19,25 @@ export default function InsightsScreen({ navigation }) {
   const [currency, setCurrency] = useState(null);
   const {
     data: insights,
-    hasFailed,
-    retryQuery,
+    error,
+    retry,
   } = useHistoryQuery(
-    useMemo(
-      () => loadInsights({ monthCount, currency }),
-      [monthCount, currency],
-    ),
+    loadInsights,
+    useMemo(() => ({ monthCount, currency }), [monthCount, currency]),
   );
   const isLoaded = insights !== undefined;
 
   return (
     <Screen title={t('insights.title')} onBack={navigation.goBack}>
       <ScrollBody>
-        {hasFailed && (
+        {error && (
           <ErrorState
             title={t('insights.error.title')}
             message={t('insights.error.message')}
-            onRetry={retryQuery}
+            onRetry={retry}
           />
         )}
-        {!hasFailed && !isLoaded && <LoadingState />}
+        {!error && !isLoaded && <LoadingState />}
         {insights === null && (
           <EmptyState
             icon={ChartColumn}
