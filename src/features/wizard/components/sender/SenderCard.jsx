@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import RadioIcon from '../../../../components/forms/RadioIcon';
 import Card from '../../../../components/layout/Card';
 import ListRow from '../../../../components/layout/ListRow';
@@ -6,10 +5,12 @@ import LogoImage from '../../../../components/proposal/LogoImage';
 import { useLabels } from '../../../../components/proposal/useLabels';
 import { useServices } from '../../../../contexts/ServicesContext';
 import { getSenderDefaults } from '../../../../domain/proposal';
+import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { SPACING } from '../../../../theme/metrics';
 
 export default function SenderCard({ profile, isSelected, onPress }) {
   const { logoStorage } = useServices();
+  const styles = useStyles();
   const labels = useLabels();
   const { name, logoUri } = profile;
   const summary = labels.formatCurrencyAndTax(getSenderDefaults(profile));
@@ -36,6 +37,7 @@ export default function SenderCard({ profile, isSelected, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.sm },
-});
+const useStyles = createThemedStyles(colors => ({
+  // A selected Card's own fill is the color of the initials' tile, and would hide it.
+  card: { paddingVertical: SPACING.sm, backgroundColor: colors.surface },
+}));
