@@ -68,7 +68,8 @@ export const isSnapshot = createObjectRule({
   signature: value => value === null,
   revisionNumber: isSequenceNumber,
   issueDate: isCalendarDate,
-  locale: createPatternRule(/^[a-z]{2}(-([A-Z]{2}|\d{3}))?$/i),
+  // Any subtag of letters that Intl accepts: Xiaomi phones report their firmware's region name.
+  locale: createPatternRule(/^[a-z]{2}(-([a-z]{2}|[a-z]{4,8}|\d{3}))?$/i),
   dateFormat: isDateFormat,
 });
 
