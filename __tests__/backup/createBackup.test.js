@@ -76,8 +76,11 @@ test('holds no text of a deleted proposal', async () => {
 test('refuses data over the size that a restore accepts', async () => {
   const { services, runThunk } = await createTestStore();
   jest
-    .spyOn(services.databaseDriver, 'serialize')
-    .mockResolvedValue(new Uint8Array(200_000_000));
+    .spyOn(services.databaseDriver, 'createTemporaryDatabase')
+    .mockResolvedValue({
+      copyFrom: async () => ({ size: 200_000_000 }),
+      delete: jest.fn(),
+    });
 
   await expect(runThunk(createBackupFile())).rejects.toMatchObject({
     code: 'DATABASE_TOO_LARGE',

@@ -13,18 +13,18 @@ import { createTestStore } from '../support/storeFixtures';
 // [service, method, the start of its first argument], in the order of a restore.
 const STEPS = [
   ['fileStorage', 'openFile', ''],
-  ['databaseDriver', 'deserialize', ''],
-  ['connection', 'execAsync', 'VACUUM'],
-  ['databaseDriver', 'serialize', ''],
+  ['databaseDriver', 'createTemporaryDatabase', ''],
+  ['connection', 'runAsync', 'VACUUM'],
   ['logoStorage', 'listLogos', ''],
   ['fileStorage', 'createExportFile', ''],
   ['fileStorage', 'retainFile', ''],
   ['logoStorage', 'writeLogo', ''],
-  ['connection', 'runAsync', 'DELETE FROM template'],
-  ['connection', 'runAsync', 'DELETE FROM companyProfile'],
+  ['connection', 'runAsync', 'ATTACH'],
   ['connection', 'runAsync', 'INSERT OR IGNORE INTO issuedNumber'],
+  ['connection', 'runAsync', 'DELETE FROM companyProfile'],
   ['connection', 'runAsync', 'INSERT INTO proposal'],
   ['connection', 'runAsync', 'INSERT INTO decision'],
+  ['connection', 'runAsync', 'DELETE FROM template'],
   ['connection', 'runAsync', 'UPDATE settings'],
   ['connection', 'execAsync', 'COMMIT'],
 ];
@@ -64,10 +64,13 @@ async function interceptStep(
   };
 }
 
-/** Starts the app again. SQLite rolls back a transaction that a killed process left open. */
+/** Starts the app again. A killed process loses its open transaction and its attached database. */
 async function restartApp(services) {
   const connection = await services.databaseDriver.open();
-  await Promise.allSettled([connection.execAsync('ROLLBACK')]);
+  await Promise.allSettled([
+    connection.execAsync('ROLLBACK'),
+    connection.execAsync('DETACH backup'),
+  ]);
   const testStore = await createTestStore(services);
   await testStore.runThunk(deleteUnusedFiles());
   return testStore;
@@ -115,5 +118,34 @@ describe.each(STEPS)('at %s.%s %s', (...step) => {
     expect(await dumpDeviceData(testStore.services)).toEqual(expectedData);
     await restoreFile(restartedStore, testStore.undoUri);
     expect(await listProposalNumbers(restartedStore)).toEqual(['PR-0001']);
+  });
+});
+
+describe('after a failed transaction', () => {
+  async function createStoreAfterFailure() {
+    const testStore = await createTestStore();
+    await interceptStep(
+      testStore.services,
+      ['connection', 'runAsync', 'INSERT INTO decision'],
+      () => Promise.reject(new Error('Injected failure')),
+    );
+    await Promise.allSettled([restoreBytes(testStore, VERSION_1_BACKUP)]);
+    return testStore;
+  }
+
+  test('foreign keys are enforced', async () => {
+    const { selectRows } = await createStoreAfterFailure();
+
+    expect(await selectRows('PRAGMA foreign_keys')).toEqual([
+      { foreign_keys: 1 },
+    ]);
+  });
+
+  test('a second attempt succeeds', async () => {
+    const testStore = await createStoreAfterFailure();
+
+    await restoreBytes(testStore, VERSION_1_BACKUP);
+
+    expect(await listProposalNumbers(testStore)).toHaveLength(4);
   });
 });

@@ -132,6 +132,26 @@ test('restores a table of several batches', async () => {
   expect(await destination.getProposal(proposal.id)).toEqual(proposal);
 });
 
+test('deletes the lines of a restored proposal with it', async () => {
+  const source = await createTestStore();
+  const { id } = await source.addProposal();
+  const { runThunk, selectRows } = await restoreIntoFreshInstall(source);
+
+  await runThunk(deleteProposal(id));
+
+  expect(await selectRows('SELECT id FROM lineItem')).toEqual([]);
+});
+
+test('restores data that contains zip signatures', async () => {
+  const notes = 'PK\x07\x08 PK\x03\x04 PK\x01\x02 PK\x05\x06';
+  const source = await createTestStore();
+  const { id } = await source.addProposal({ notes });
+
+  const destination = await restoreIntoFreshInstall(source);
+
+  expect(await destination.getProposal(id)).toMatchObject({ notes });
+});
+
 describe('a logo name that holds another image on the device', () => {
   async function createStoreWithLogo(logoDataUri) {
     const testStore = await createTestStore();

@@ -1,4 +1,4 @@
-import { getRecordRules } from '../../src/backup/validation/recordRules';
+import { listRuleSets } from '../../src/backup/validation/recordRules';
 import * as tablesByName from '../../src/database/tables';
 import { editBackupDatabase, restoreBytes } from '../support/backupFixtures';
 import { createTestStore } from '../support/storeFixtures';
@@ -75,11 +75,35 @@ test.each([
   expectRefusal(sql, `invariant=${invariant}`),
 );
 
+test.each([
+  ['a missing table', 'DROP TABLE template'],
+  [
+    'a view for a table',
+    `ALTER TABLE template RENAME TO source;
+     CREATE VIEW template AS SELECT rowid, * FROM source`,
+  ],
+  [
+    'a column at another position',
+    `ALTER TABLE companyProfile DROP COLUMN logoUri;
+     ALTER TABLE companyProfile ADD COLUMN logoUri TEXT`,
+  ],
+])('refuses a schema with %s', (_description, sql) =>
+  expectRefusal(sql, 'The tables differ'),
+);
+
+test('refuses orphaned rows under a schema without their foreign key', () =>
+  expectRefusal(
+    `UPDATE template SET profileId = 'missing';
+     PRAGMA writable_schema = ON;
+     UPDATE sqlite_schema SET sql = replace(sql, 'REFERENCES companyProfile ON DELETE SET NULL', '')`,
+    'table=template has no parent',
+  ));
+
 test.each(Object.values(tablesByName))(
   'has a rule for each column of $name',
   ({ name, columnNames }) => {
-    expect(Object.keys(getRecordRules(name, {})).sort()).toEqual(
-      [...columnNames].sort(),
-    );
+    const [{ rulesByColumn }] = listRuleSets(name);
+
+    expect(Object.keys(rulesByColumn).sort()).toEqual([...columnNames].sort());
   },
 );

@@ -1,8 +1,57 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import {
-  deserializeDatabase,
-  serializeDatabase,
-} from '../../src/services/databaseImage';
+  backupDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+} from 'expo-sqlite';
+
+// Bytes 18 and 19 of the header are 2 in WAL mode, which an in-memory database
+// cannot use: https://sqlite.org/c3ref/deserialize.html
+const FORMAT_VERSION_RANGE = [18, 20];
+const ROLLBACK_JOURNAL_VERSION = 1;
+
+async function openInMemory(chunks) {
+  if (chunks.length === 0)
+    return openDatabaseAsync(':memory:', { useNewConnection: true });
+  const bytes = new Uint8Array(await new Blob(chunks).arrayBuffer());
+  return deserializeDatabaseAsync(
+    bytes.fill(ROLLBACK_JOURNAL_VERSION, ...FORMAT_VERSION_RANGE),
+  );
+}
+
+/** In memory, since a page cannot read or write SQLite's files. */
+async function createTemporaryDatabase() {
+  const chunks = [];
+  let connection = null;
+
+  async function open() {
+    connection ??= await openInMemory(chunks);
+    return connection;
+  }
+
+  return {
+    open,
+    async write(bytes) {
+      chunks.push(bytes);
+    },
+    async copyFrom(liveConnection) {
+      await liveConnection.execAsync('VACUUM');
+      const bytes = await liveConnection.serializeAsync();
+      return {
+        size: bytes.length,
+        read: async (offset, length) => bytes.slice(offset, offset + length),
+      };
+    },
+    async attachTo(liveConnection, schemaName) {
+      await liveConnection.execAsync(`ATTACH ':memory:' AS ${schemaName}`);
+      await backupDatabaseAsync({
+        sourceDatabase: await open(),
+        destDatabase: liveConnection,
+        destDatabaseName: schemaName,
+      });
+    },
+    delete: async () => connection?.closeAsync(),
+  };
+}
 
 /** Real expo-sqlite. A browser cannot rename its file, so `archive` moves on to a new one. */
 export function createBrowserDatabaseDriver(storageName) {
@@ -20,8 +69,7 @@ export function createBrowserDatabaseDriver(storageName) {
       );
       return connection;
     },
-    serialize: serializeDatabase,
-    deserialize: deserializeDatabase,
+    createTemporaryDatabase,
     async archive() {
       localStorage.setItem(storageKey, getArchiveCount() + 1);
     },

@@ -1,4 +1,6 @@
+import { Buffer } from 'node:buffer';
 import initSqlJs from 'sql.js';
+import { attachDatabase, copyDatabase } from '../../src/services/databaseFiles';
 
 /** Wraps a sql.js database in the part of expo-sqlite's API that the app calls. */
 function createConnection(sqlDatabase) {
@@ -43,6 +45,41 @@ function createConnection(sqlDatabase) {
   };
 }
 
+async function openDatabase(bytes) {
+  const { Database } = await initSqlJs();
+  return createConnection(new Database(bytes));
+}
+
+/** sql.js keeps its databases in one virtual file system, so the phone's statements work on them. */
+async function createTemporaryDatabase() {
+  const chunks = [];
+  let connection = null;
+
+  async function open() {
+    connection ??= await openDatabase(Buffer.concat(chunks.splice(0)));
+    return connection;
+  }
+
+  return {
+    open,
+    async write(bytes) {
+      chunks.push(bytes);
+    },
+    async copyFrom(liveConnection) {
+      await copyDatabase(liveConnection, await open());
+      const bytes = connection.sqlDatabase.export();
+      return {
+        size: bytes.length,
+        read: async (offset, length) => bytes.slice(offset, offset + length),
+      };
+    },
+    async attachTo(liveConnection, schemaName) {
+      await attachDatabase(liveConnection, await open(), schemaName);
+    },
+    delete: async () => connection?.closeAsync(),
+  };
+}
+
 /**
  * Returns a `databaseDriver` on real SQLite, in memory. Its database outlives
  * `closeAsync`, as a file does, so opening it again is an app restart.
@@ -52,26 +89,22 @@ export function createSqlJsDriver(initialBytes) {
   let liveBytes = initialBytes;
   let liveConnection = null;
 
-  async function deserialize(bytes) {
-    const { Database } = await initSqlJs();
-    return createConnection(new Database(bytes));
-  }
-
   return {
     async open() {
       liveConnection ??= {
-        ...(await deserialize(liveBytes)),
+        ...(await openDatabase(liveBytes)),
         async closeAsync() {},
       };
       return liveConnection;
     },
+    /** Only for fixtures and benchmarks. */
     async serialize({ sqlDatabase }) {
       const bytes = sqlDatabase.export();
       // `export` reopens the database, which resets its pragmas.
       sqlDatabase.exec('PRAGMA foreign_keys = ON');
       return bytes;
     },
-    deserialize,
+    createTemporaryDatabase,
     archivedConnections,
     async archive(archiveName) {
       archivedConnections.set(archiveName, liveConnection);

@@ -10,7 +10,7 @@ import {
 } from './backupFormat';
 import { decodeManifest } from './manifest';
 import { listZipEntries } from './zip/zipDirectory';
-import { readZipEntry } from './zip/zipEntryReader';
+import { readZipEntry, streamZipEntry } from './zip/zipEntryReader';
 
 function assertSafePath({ path }) {
   // Some cloud drives add a directory entry named '/', which is harmless.
@@ -84,8 +84,11 @@ async function readLogos(file, entries, logoDirectory) {
   return logos;
 }
 
-/** Returns `{ createdAt, databaseBytes, logos }`. `logos` maps each name to its bytes. */
-export async function readArchive(file, reportProgress) {
+/**
+ * Passes the database's bytes to `writeDatabase(chunk)`, and returns
+ * `{ createdAt, logos }`. `logos` maps each name to its bytes.
+ */
+export async function readArchive(file, writeDatabase, reportProgress) {
   const entries = await listEntries(file);
   const manifestEntry = findManifestEntry(entries);
   const { createdAt } = decodeManifest(await readZipEntry(file, manifestEntry));
@@ -95,9 +98,7 @@ export async function readArchive(file, reportProgress) {
     entries,
     rootDirectory + DATABASE_PATH,
   );
-  return {
-    createdAt,
-    logos: await readLogos(file, entries, rootDirectory + LOGO_DIRECTORY),
-    databaseBytes: await readZipEntry(file, databaseEntry, reportProgress),
-  };
+  const logos = await readLogos(file, entries, rootDirectory + LOGO_DIRECTORY);
+  await streamZipEntry(file, databaseEntry, writeDatabase, reportProgress);
+  return { createdAt, logos };
 }

@@ -15,11 +15,13 @@ import { writeZip } from './zip/zipWriter';
 /** An upper bound on the zip headers of one entry, in bytes. */
 const MAX_ENTRY_OVERHEAD = 512;
 
-async function createDatabaseEntry(connection, databaseDriver) {
-  // Without it the image would still hold the text of deleted records.
-  await connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
-  const bytes = await databaseDriver.serialize(connection);
-  return { path: DATABASE_PATH, bytes };
+function createBytesEntry(path, bytes) {
+  return {
+    path,
+    size: bytes.length,
+    // A copy, not a view: the chunk goes to native code as it is.
+    read: (offset, length) => bytes.slice(offset, offset + length),
+  };
 }
 
 /** A damaged logo file is left out, which documents treat like any missing logo. */
@@ -29,7 +31,7 @@ async function createLogoEntries(connection, logoStorage) {
     if (!(await isLogoReferenced(connection, logoName))) continue;
     const bytes = await logoStorage.readLogo(logoName);
     if (isLogoImage(bytes))
-      entries.push({ path: LOGO_DIRECTORY + logoName, bytes });
+      entries.push(createBytesEntry(LOGO_DIRECTORY + logoName, bytes));
   }
   return entries;
 }
@@ -38,20 +40,28 @@ async function createLogoEntries(connection, logoStorage) {
 export async function writeArchive(connection, services, reportProgress) {
   const { databaseDriver, logoStorage, getCurrentDate, appVersion } = services;
   const createdAt = getCurrentDate().toISOString();
-  const entries = [
-    { path: MANIFEST_PATH, bytes: encodeManifest({ createdAt, appVersion }) },
-    await createDatabaseEntry(connection, databaseDriver),
-    ...(await createLogoEntries(connection, logoStorage)),
-  ];
-  assertWithinSizeLimit(
-    sumBy(entries, ({ bytes }) => bytes.length + MAX_ENTRY_OVERHEAD),
-    ERROR_CODES.DATABASE_TOO_LARGE,
-  );
+  const databaseCopy = await databaseDriver.createTemporaryDatabase();
+  try {
+    const entries = [
+      createBytesEntry(
+        MANIFEST_PATH,
+        encodeManifest({ createdAt, appVersion }),
+      ),
+      { path: DATABASE_PATH, ...(await databaseCopy.copyFrom(connection)) },
+      ...(await createLogoEntries(connection, logoStorage)),
+    ];
+    assertWithinSizeLimit(
+      sumBy(entries, ({ size }) => size + MAX_ENTRY_OVERHEAD),
+      ERROR_CODES.DATABASE_TOO_LARGE,
+    );
 
-  const uri = await writeExportFile(
-    { baseName: 'backup', extension: 'zip' },
-    services,
-    file => writeZip(file, entries, reportProgress),
-  );
-  return { uri, createdAt };
+    const uri = await writeExportFile(
+      { baseName: 'backup', extension: 'zip' },
+      services,
+      file => writeZip(file, entries, reportProgress),
+    );
+    return { uri, createdAt };
+  } finally {
+    await databaseCopy.delete();
+  }
 }

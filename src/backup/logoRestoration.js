@@ -23,7 +23,7 @@ async function renameLogoReferences(backupConnection, logoName, newLogoName) {
 }
 
 /**
- * Gives a new name, in the backup's in-memory database too, to each of `logos`
+ * Gives a new name, in the backup's temporary database too, to each of `logos`
  * whose name holds other bytes on the device. Returns the bytes by final name.
  */
 export async function renameConflictingLogos(

@@ -3,6 +3,7 @@ import {
   runMigrations,
   SCHEMA_VERSION,
 } from '../database/migrations';
+import { getSettings } from '../database/repositories/settingsRepository';
 import { AppError, ERROR_CODES } from '../domain/errors';
 import { readArchive } from './archiveReader';
 import { countDeviceRecords } from './deviceData';
@@ -10,7 +11,9 @@ import { renameConflictingLogos } from './logoRestoration';
 import { splitProgress } from './progress';
 import { countRecords } from './recordCounts';
 import { listRetainedBackups } from './retainedBackups';
+import { throwStorageError } from './storageError';
 import { validateDatabase } from './validation/databaseValidation';
+import { validateSchema } from './validation/schemaValidation';
 
 async function migrateDatabase(connection) {
   const schemaVersion = await getSchemaVersion(connection);
@@ -27,69 +30,69 @@ async function migrateDatabase(connection) {
   await runMigrations(connection);
 }
 
-async function loadBackup(file, services, reportProgress) {
-  const [reportReading, reportValidation] = splitProgress(
-    reportProgress,
-    [1, 1],
-  );
-  const { createdAt, databaseBytes, logos } = await readArchive(
-    file,
-    reportReading,
-  );
-
-  const connection = await services.databaseDriver.deserialize(databaseBytes);
-  try {
-    await migrateDatabase(connection);
-    const renamedLogos = await renameConflictingLogos(
-      connection,
-      logos,
-      services,
-    );
-    // Last, since a trigger in the file could change rows on any write.
-    await validateDatabase(connection, reportValidation);
-    return {
-      createdAt,
-      recordCounts: await countRecords(connection),
-      logos: renamedLogos,
-      connection,
-      close: () => connection.closeAsync(),
-    };
-  } catch (error) {
-    await connection.closeAsync();
-    throw error;
-  }
-}
-
-/** A read can fail on an intact backup, such as one in cloud storage while offline. */
-function throwReadError(error) {
-  throw new AppError(ERROR_CODES.BACKUP_UNREADABLE, error.message);
-}
-
-async function readBackupFile(uri, services, reportProgress) {
-  const file = await services.fileStorage.openFile(uri).catch(throwReadError);
+async function extractArchive(uri, { database, services, reportProgress }) {
+  const file = await services.fileStorage
+    .openFile(uri)
+    .catch(throwStorageError);
   const read = (offset, length) =>
-    file.read(offset, length).catch(throwReadError);
+    file.read(offset, length).catch(throwStorageError);
+  const writeDatabase = chunk => database.write(chunk).catch(throwStorageError);
   try {
-    return await loadBackup({ ...file, read }, services, reportProgress);
-  } catch (error) {
-    if (error instanceof AppError) throw error;
-    // The zip, JSON and SQLite parsers each throw their own errors on damaged bytes.
-    throw new AppError(ERROR_CODES.BACKUP_CORRUPT, error.message);
+    return await readArchive({ ...file, read }, writeDatabase, reportProgress);
   } finally {
     await file.close();
   }
 }
 
+async function loadBackup(uri, { database, services, reportProgress }) {
+  const [reportExtraction, reportValidation] = splitProgress(
+    reportProgress,
+    [1, 1],
+  );
+  const { createdAt, logos } = await extractArchive(uri, {
+    database,
+    services,
+    reportProgress: reportExtraction,
+  });
+
+  const connection = await database.open();
+  await migrateDatabase(connection);
+  await validateSchema(connection, services.databaseDriver);
+  const renamedLogos = await renameConflictingLogos(
+    connection,
+    logos,
+    services,
+  );
+  // Last, since a trigger in the file could change rows on any write.
+  await validateDatabase(connection, reportValidation);
+  return {
+    createdAt,
+    recordCounts: await countRecords(connection),
+    settings: await getSettings(connection),
+    logos: renamedLogos,
+  };
+}
+
 /**
- * Reads, migrates and validates the whole file in memory, and changes nothing on
- * the device. `deviceRecordCounts` is null if the device's data is unreadable.
- * The caller must `close` the returned backup.
+ * Extracts, migrates and validates the whole file in a temporary `database`, and
+ * changes none of the device's data. `deviceRecordCounts` is null if that data is
+ * unreadable. The caller must `close` the returned backup.
  */
 export async function openBackup(uri, services, reportProgress) {
   const retainedBackups = await listRetainedBackups(services.fileStorage);
-  return {
-    ...(await readBackupFile(uri, services, reportProgress)),
-    isRetained: retainedBackups.some(retained => retained.uri === uri),
-    deviceRecordCounts: await countDeviceRecords(services.database),
-  };
+  const database = await services.databaseDriver.createTemporaryDatabase();
+  try {
+    return {
+      ...(await loadBackup(uri, { database, services, reportProgress })),
+      database,
+      isRetained: retainedBackups.some(retained => retained.uri === uri),
+      deviceRecordCounts: await countDeviceRecords(services.database),
+      close: () => database.delete(),
+    };
+  } catch (error) {
+    await database.delete();
+    if (error instanceof AppError) throw error;
+    // The zip, JSON and SQLite parsers each throw their own errors on damaged bytes.
+    throw new AppError(ERROR_CODES.BACKUP_CORRUPT, error.message);
+  }
 }

@@ -7,9 +7,7 @@ import { deleteOldRetainedBackups, retainBackup } from './retainedBackups';
 
 async function replaceData(connection, { backup, services, reportProgress }) {
   await writeMissingLogos(backup.logos, services.logoStorage);
-  await connection.withTransactionAsync(() =>
-    replaceRows(connection, backup, reportProgress),
-  );
+  await replaceRows(connection, backup, reportProgress);
 }
 
 async function retainAndReplaceData(
@@ -19,7 +17,7 @@ async function retainAndReplaceData(
   const { fileStorage } = services;
   const [reportRetention, reportReplacement] = splitProgress(
     reportProgress,
-    [1, 2],
+    [2, 1],
   );
   const retainedFileName = await retainBackup(
     await writeArchive(connection, services, reportRetention),

@@ -4,7 +4,6 @@ import {
 } from '../database/repositories/settingsRepository';
 import {
   decisionTable,
-  issuedNumberTable,
   lineItemTable,
   profileTable,
   proposalTable,
@@ -14,9 +13,8 @@ import {
   templateTable,
 } from '../database/tables';
 import { getSettingsAfterBackup } from '../domain/backupReminder';
-import { forEachRowBatch } from './rowBatches';
+import { AppError, ERROR_CODES } from '../domain/errors';
 
-/** The tables whose rows a restore replaces, each after those that it refers to. */
 const REPLACED_TABLES = [
   profileTable,
   proposalTable,
@@ -28,37 +26,13 @@ const REPLACED_TABLES = [
   templateTable,
 ];
 
-/**
- * The batch crosses between the connections as one JSON string, which SQLite
- * builds and parses off the JavaScript thread.
- */
-async function copyRowBatch(
-  source,
-  transaction,
-  { table, clause, parameters },
-) {
-  const { name, columnNames } = table;
-  const { rowsJson } = await source.getFirstAsync(
-    `SELECT json_group_array(json_array(${columnNames})) AS rowsJson
-     FROM (SELECT ${columnNames} FROM ${name} ${clause})`,
-    parameters,
-  );
-  const insertCommand =
-    table === issuedNumberTable ? 'INSERT OR IGNORE' : 'INSERT';
-  await transaction.runAsync(
-    `${insertCommand} INTO ${name} (${columnNames})
-     SELECT ${columnNames.map((_name, index) => `value ->> ${index}`)} FROM json_each(?)`,
-    [rowsJson],
-  );
-}
-
 async function replaceSettings(
   transaction,
-  { connection, createdAt, isRetained },
+  { settings, createdAt, isRetained },
 ) {
   const { cachedIsPremium, premiumCheckedAt } = await getSettings(transaction);
   await updateSettings(transaction, {
-    ...(await getSettings(connection)),
+    ...settings,
     // A retained file never left the device, so it does not count as a backup.
     ...(!isRetained && getSettingsAfterBackup(createdAt)),
     cachedIsPremium,
@@ -66,15 +40,53 @@ async function replaceSettings(
   });
 }
 
-/** Replaces the live rows with those of `backup`, but keeps the issued numbers and the premium status. */
-export async function replaceRows(transaction, backup, reportProgress) {
-  for (const { name } of [...REPLACED_TABLES].reverse()) {
-    await transaction.runAsync(`DELETE FROM ${name}`);
-  }
-  await forEachRowBatch(
-    backup.connection,
-    { tables: [issuedNumberTable, ...REPLACED_TABLES], reportProgress },
-    batch => copyRowBatch(backup.connection, transaction, batch),
+/** The backup's own schema, which validation checked against, may lack a foreign key. */
+async function assertForeignKeys(transaction) {
+  const violation = await transaction.getFirstAsync(
+    'PRAGMA main.foreign_key_check',
   );
+  if (violation) {
+    throw new AppError(
+      ERROR_CODES.BACKUP_INVALID_DATA,
+      `A row of table=${violation.table} has no parent in table=${violation.parent}`,
+    );
+  }
+}
+
+async function copyRows(transaction, backup, reportProgress) {
+  await transaction.runAsync(
+    'INSERT OR IGNORE INTO issuedNumber SELECT * FROM backup.issuedNumber',
+  );
+  for (const [index, { name }] of REPLACED_TABLES.entries()) {
+    await transaction.runAsync(`DELETE FROM ${name}`);
+    await transaction.runAsync(
+      `INSERT INTO ${name} SELECT * FROM backup.${name}`,
+    );
+    await reportProgress((index + 1) / REPLACED_TABLES.length);
+  }
   await replaceSettings(transaction, backup);
+  await assertForeignKeys(transaction);
+}
+
+/**
+ * Replaces the live rows with those of `backup` in one transaction, but keeps the
+ * issued numbers and the premium status.
+ */
+export async function replaceRows(connection, backup, reportProgress) {
+  await backup.database.attachTo(connection, 'backup');
+  try {
+    // Only with foreign keys off and `SELECT *` does SQLite copy records and
+    // index entries without decoding them, which is several times as fast.
+    await connection.execAsync('PRAGMA foreign_keys = OFF');
+    await connection.withTransactionAsync(() =>
+      copyRows(connection, backup, reportProgress),
+    );
+  } finally {
+    // A checkpoint can fail on a full disk, which does not undo the commit.
+    await Promise.allSettled([
+      connection.execAsync(
+        'PRAGMA foreign_keys = ON; DETACH backup; PRAGMA wal_checkpoint(TRUNCATE)',
+      ),
+    ]);
+  }
 }

@@ -20,18 +20,22 @@ const COLUMN_CODECS = {
  */
 export function createTable(name, columnTypes) {
   const columnNames = Object.keys(columnTypes);
+  const codecsByColumn = Object.fromEntries(
+    columnNames.map(columnName => [
+      columnName,
+      COLUMN_CODECS[columnTypes[columnName]],
+    ]),
+  );
   const rowPlaceholders = `(${columnNames.map(() => '?')})`;
 
   function encodeColumn(record, columnName) {
-    return COLUMN_CODECS[columnTypes[columnName]].encode(record[columnName]);
+    return codecsByColumn[columnName].encode(record[columnName]);
   }
 
   function decodeRow(row) {
     const record = {};
     for (const columnName in row) {
-      record[columnName] = COLUMN_CODECS[columnTypes[columnName]].decode(
-        row[columnName],
-      );
+      record[columnName] = codecsByColumn[columnName].decode(row[columnName]);
     }
     return record;
   }
@@ -139,6 +143,7 @@ export function createTable(name, columnTypes) {
   return {
     name,
     columnNames,
+    codecsByColumn,
     selectRecords,
     getRecord,
     countRecords,

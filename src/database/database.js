@@ -53,7 +53,7 @@ export function createDatabase(databaseDriver) {
 
     /**
      * Runs `callback(connection)` alone but outside a transaction, which VACUUM
-     * and serializing require, and returns its result.
+     * and ATTACH require, and returns its result.
      */
     runExclusiveTask: callback => enqueueTask(() => callback(connection)),
   };

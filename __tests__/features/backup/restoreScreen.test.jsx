@@ -77,13 +77,13 @@ test('releases the opened backup on Cancel', async () => {
   const services = await openRestoreWithProposal();
   await chooseFile(services);
   await screen.findByText('Checked and ready to restore.');
-  const connection =
-    await services.databaseDriver.deserialize.mock.results[0].value;
-  jest.spyOn(connection, 'closeAsync');
+  const database =
+    await services.databaseDriver.createTemporaryDatabase.mock.results[0].value;
+  jest.spyOn(database, 'delete');
 
   await pressButton('Cancel');
 
-  expect(connection.closeAsync).toHaveBeenCalledTimes(1);
+  expect(database.delete).toHaveBeenCalledTimes(1);
 });
 
 test('stays on its progress when Back is pressed during a restore', async () => {

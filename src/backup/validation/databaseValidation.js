@@ -2,8 +2,7 @@ import * as tablesByName from '../../database/tables';
 import { AppError, ERROR_CODES } from '../../domain/errors';
 import { MAX_AMOUNT } from '../../domain/limits';
 import { forEachRowBatch } from '../rowBatches';
-import { getRecordRules } from './recordRules';
-import { findInvalidField } from './ruleBuilders';
+import { listRuleSets } from './recordRules';
 
 /** What the app assumes across rows. Each query returns a row only if that is violated. */
 const VIOLATION_QUERIES = {
@@ -43,13 +42,29 @@ async function assertInvariants(connection) {
   }
 }
 
-function assertValidRecord(tableName, record) {
-  const column = findInvalidField(record, getRecordRules(tableName, record));
-  if (column) {
-    throw new AppError(
-      ERROR_CODES.BACKUP_INVALID_DATA,
-      `Invalid value in table=${tableName}, column=${column}, id=${record.id}`,
-    );
+/**
+ * Each column of the batch arrives as one JSON array, which costs less than a
+ * value at a time, and a value that repeats in it is decoded and checked once.
+ */
+async function assertValidColumns(
+  connection,
+  { table, clause, parameters },
+  { condition, rulesByColumn },
+) {
+  const valuesJsonByColumn = await connection.getFirstAsync(
+    `SELECT ${table.columnNames.map(column => `json_group_array(${column}) AS ${column}`)}
+     FROM (SELECT * FROM ${table.name} ${clause}) WHERE ${condition}`,
+    parameters,
+  );
+  for (const column of table.columnNames) {
+    const distinctValues = [...new Set(JSON.parse(valuesJsonByColumn[column]))];
+    const { decode } = table.codecsByColumn[column];
+    if (!distinctValues.map(decode).every(rulesByColumn[column])) {
+      throw new AppError(
+        ERROR_CODES.BACKUP_INVALID_DATA,
+        `Invalid value in table=${table.name}, column=${column}`,
+      );
+    }
   }
 }
 
@@ -60,9 +75,9 @@ export async function validateDatabase(connection, reportProgress) {
   await forEachRowBatch(
     connection,
     { tables: Object.values(tablesByName), reportProgress },
-    async ({ table, ...query }) => {
-      for (const record of await table.selectRecords(connection, query)) {
-        assertValidRecord(table.name, record);
+    async batch => {
+      for (const ruleSet of listRuleSets(batch.table.name)) {
+        await assertValidColumns(connection, batch, ruleSet);
       }
     },
   );

@@ -141,10 +141,15 @@ const RULES_BY_TABLE_NAME = {
   },
 };
 
-const DRAFT_RULES = { ...RULES_BY_TABLE_NAME.proposal, ...DRAFT_CONTENT_RULES };
-
-/** Returns the rules, by column, for a `record` of the table `tableName`. */
-export function getRecordRules(tableName, record) {
-  const isDraft = tableName === 'proposal' && record.status === STATUS.DRAFT;
-  return isDraft ? DRAFT_RULES : RULES_BY_TABLE_NAME[tableName];
+/** Returns `{ condition, rulesByColumn }` entries. Each row of the table meets one SQL `condition`. */
+export function listRuleSets(tableName) {
+  const rulesByColumn = RULES_BY_TABLE_NAME[tableName];
+  if (tableName !== 'proposal') return [{ condition: 'TRUE', rulesByColumn }];
+  return [
+    { condition: `status <> '${STATUS.DRAFT}'`, rulesByColumn },
+    {
+      condition: `status = '${STATUS.DRAFT}'`,
+      rulesByColumn: { ...rulesByColumn, ...DRAFT_CONTENT_RULES },
+    },
+  ];
 }

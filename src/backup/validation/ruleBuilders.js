@@ -31,19 +31,16 @@ export function createArrayRule(isValidElement, maxLength = Infinity) {
     value.every(isValidElement);
 }
 
-/** Returns the name of the first field of `record` that breaks its rule in `rulesByField`. */
-export function findInvalidField(record, rulesByField) {
-  for (const field in rulesByField) {
-    if (!rulesByField[field](record[field])) return field;
-  }
-  return null;
-}
-
 export function isObject(value) {
   return typeof value === 'object' && value !== null;
 }
 
 export function createObjectRule(rulesByField) {
-  return value =>
-    isObject(value) && findInvalidField(value, rulesByField) === null;
+  return value => {
+    if (!isObject(value)) return false;
+    for (const field in rulesByField) {
+      if (!rulesByField[field](value[field])) return false;
+    }
+    return true;
+  };
 }

@@ -31,9 +31,11 @@ export const isOptionalEmail = allowNull(
     (value.trim() === '' || EMAIL_PATTERN.test(value.trim())),
 );
 
+const RESERVED_KEYS = new Set(Object.getOwnPropertyNames(Object.prototype));
+
 /** Ids are keys of plain objects in the store, so '__proto__' and its like are not ids. */
 export const isId = value =>
-  isShortText(value) && value !== '' && !(value in Object.prototype);
+  isShortText(value) && value !== '' && !RESERVED_KEYS.has(value);
 
 export const isAmount = createIntegerRule(0, MAX_AMOUNT);
 export const isSequenceNumber = createIntegerRule(1, MAX_AMOUNT);

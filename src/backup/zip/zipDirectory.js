@@ -1,8 +1,9 @@
 import { strFromU8 } from 'fflate';
 import { AppError, ERROR_CODES } from '../../domain/errors';
 
-// fflate's streaming Unzip ignores the central directory. It finds an entry's
-// end by scanning for a signature, which the entry's own bytes can contain.
+// Neither of fflate's readers checks or exposes a CRC-32. `unzipSync` also needs
+// the whole file in memory, and the streaming `Unzip` ends an entry at the first
+// bytes in it that look like a zip signature.
 // Byte offsets are those of PKWARE's APPNOTE.TXT, sections 4.3.7 to 4.3.16.
 const END_RECORD_SIGNATURE = 0x06054b50;
 const END_RECORD_SIZE = 22;

@@ -25,26 +25,30 @@ function createDecoder({ compressionMethod }, onChunk) {
     : { push: onChunk };
 }
 
-/** Returns the bytes of an entry of `listZipEntries`, verified against its declared size and CRC-32. */
-export async function readZipEntry(file, entry, reportProgress) {
+/**
+ * Passes the bytes of an entry of `listZipEntries` to `writeChunk(chunk, offset)`.
+ * Rejects unless they match the entry's declared size and CRC-32.
+ */
+export async function streamZipEntry(file, entry, writeChunk, reportProgress) {
   assertSupported(entry);
   const { path, size, compressedSize, crc } = entry;
   const dataOffset = await findDataOffset(file, entry);
 
-  const bytes = new Uint8Array(size);
+  const pendingChunks = [];
+  const decoder = createDecoder(entry, chunk => pendingChunks.push(chunk));
   let actualSize = 0;
   let actualCrc = 0;
-  const decoder = createDecoder(entry, chunk => {
-    // Throws as soon as the data exceeds the declared size.
-    bytes.set(chunk, actualSize);
-    actualSize += chunk.length;
-    actualCrc = CRC32.buf(chunk, actualCrc);
-  });
-
   for (let start = 0; start < compressedSize; start += CHUNK_SIZE) {
     const end = Math.min(start + CHUNK_SIZE, compressedSize);
-    const chunk = await file.read(dataOffset + start, end - start);
-    decoder.push(chunk, end === compressedSize);
+    const compressedChunk = await file.read(dataOffset + start, end - start);
+    decoder.push(compressedChunk, end === compressedSize);
+    for (const chunk of pendingChunks.splice(0)) {
+      if (actualSize + chunk.length > size)
+        throw new RangeError(`path=${path} exceeds its declared size=${size}`);
+      await writeChunk(chunk, actualSize);
+      actualSize += chunk.length;
+      actualCrc = CRC32.buf(chunk, actualCrc);
+    }
     await reportProgress?.(end / compressedSize);
   }
 
@@ -52,5 +56,12 @@ export async function readZipEntry(file, entry, reportProgress) {
   if (actualSize !== size || actualCrc >>> 0 !== crc) {
     throw new Error(`path=${path} does not match size=${size} and crc=${crc}`);
   }
+}
+
+export async function readZipEntry(file, entry) {
+  const bytes = new Uint8Array(entry.size);
+  await streamZipEntry(file, entry, (chunk, offset) =>
+    bytes.set(chunk, offset),
+  );
   return bytes;
 }
