@@ -59,9 +59,9 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     rowGap: SPACING.xxs,
   },
+  // No `flexShrink`: Yoga ignores the basis of a sole child that both grows and shrinks, and never wraps.
   texts: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: MIN_TEXT_WIDTH,
     gap: SPACING.xxs,
   },
