@@ -5,7 +5,7 @@ import ScrollBody from '../../../../components/layout/ScrollBody';
 import ProfileFields from '../../../../components/profile/ProfileFields';
 import { useProfileForm } from '../../../../hooks/useProfileForm';
 import { useUnsavedChangesGuard } from '../../../../hooks/useUnsavedChangesGuard';
-import { useSenderChange } from '../../hooks/useSenderChange';
+import { useSenderChange } from '../../hooks/sender/useSenderChange';
 import StepLayout from '../layout/StepLayout';
 import StepHeading from '../StepHeading';
 

@@ -7,7 +7,7 @@ import ListGroup from '../../../../components/layout/ListGroup';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import { MAX_INSTALLMENT_COUNT } from '../../../../domain/limits';
 import { sumInstallmentPercents } from '../../../../domain/totals';
-import { useScheduleForm } from '../../hooks/useScheduleForm';
+import { useScheduleForm } from '../../hooks/terms/useScheduleForm';
 import InstallmentRow from './InstallmentRow';
 
 export default function ScheduleEditor({

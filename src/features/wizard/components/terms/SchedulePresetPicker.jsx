@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import ActionSheet from '../../../../components/layout/ActionSheet';
 import ListGroup from '../../../../components/layout/ListGroup';
 import ListRow from '../../../../components/layout/ListRow';
-import { useDocumentTranslator } from '../../hooks/useDocumentTranslator';
+import { useDocumentTranslator } from '../../hooks/terms/useDocumentTranslator';
 
 function createPresets(translateDocument) {
   const deposit = translateDocument('wizard.schedule.labels.deposit');

@@ -1,12 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useFieldArray, useForm } from 'react-hook-form';
-import { useFormatter } from '../../../contexts/FormatterContext';
+import { useFormatter } from '../../../../contexts/FormatterContext';
 import {
   calculateRemainingPercent,
   createScheduleSchema,
   toInstallmentFormValues,
   toInstallments,
-} from '../../../domain/schemas/scheduleSchema';
+} from '../../../../domain/schemas/scheduleSchema';
 import { useDocumentTranslator } from './useDocumentTranslator';
 
 /** The form holds the rows as typed, and `onChange` receives them as they are stored. */

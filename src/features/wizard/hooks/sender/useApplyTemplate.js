@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
-import { useConfirmation } from '../../../components/feedback/useConfirmation';
-import { useServices } from '../../../contexts/ServicesContext';
-import { createBuiltInTemplate } from '../../../domain/builtInTemplates';
-import { pickFields } from '../../../domain/objects';
+import { useConfirmation } from '../../../../components/feedback/useConfirmation';
+import { useServices } from '../../../../contexts/ServicesContext';
+import { createBuiltInTemplate } from '../../../../domain/builtInTemplates';
+import { pickFields } from '../../../../domain/objects';
 import {
   getTemplateChanges,
   overwritesContent,
   PRICE_BASIS_FIELDS,
-} from '../../../domain/template';
-import { getTranslator } from '../../../i18n';
-import { changeDraft, selectDraft } from '../../../store/slices/draftSlice';
-import { selectProfile } from '../../../store/slices/profilesSlice';
+} from '../../../../domain/template';
+import { getTranslator } from '../../../../i18n';
+import { changeDraft, selectDraft } from '../../../../store/slices/draftSlice';
+import { selectProfile } from '../../../../store/slices/profilesSlice';
 import {
   selectProposal,
   updateDocumentOptions,
-} from '../../../store/slices/proposalsSlice';
-import { usePriceChange } from './usePriceChange';
+} from '../../../../store/slices/proposalsSlice';
+import { usePriceChange } from '../usePriceChange';
 
 /** A built-in template is listed in the app's language and applied in the document's. */
 function translateTemplate(template, language) {

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import { useConfirmation } from '../../../components/feedback/useConfirmation';
+import { useConfirmation } from '../../../../components/feedback/useConfirmation';
 import {
   createSenderChanges,
   findEditedSenderGroups,
-} from '../../../domain/senderChange';
+} from '../../../../domain/senderChange';
 import {
   changeDraft,
   selectDraft,
   selectDraftPricing,
-} from '../../../store/slices/draftSlice';
-import { selectProfile } from '../../../store/slices/profilesSlice';
-import { usePriceChange } from './usePriceChange';
+} from '../../../../store/slices/draftSlice';
+import { selectProfile } from '../../../../store/slices/profilesSlice';
+import { usePriceChange } from '../usePriceChange';
 
 /** Returns `changeSender(profileId)`, which asks before the profile's defaults replace edited values. */
 export function useSenderChange() {

@@ -1,10 +1,10 @@
 import { useDispatch, useStore } from 'react-redux';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useFreeLimit } from '../../../hooks/useFreeLimit';
-import { openDraft, selectDraft } from '../../../store/slices/draftSlice';
-import { createProposal } from '../../../store/slices/proposalsSlice';
+import { useAsyncAction } from '../../../../hooks/useAsyncAction';
+import { useFreeLimit } from '../../../../hooks/useFreeLimit';
+import { openDraft, selectDraft } from '../../../../store/slices/draftSlice';
+import { createProposal } from '../../../../store/slices/proposalsSlice';
 import { useApplyTemplate } from './useApplyTemplate';
-import { useOpenStep } from './useOpenStep';
+import { useOpenStep } from '../useOpenStep';
 
 /**
  * Returns `[completeStep(nextStep), isPending]`. Completing step 1 creates a new
