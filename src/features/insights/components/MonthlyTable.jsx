@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import AmountText from '../../../components/text/AmountText';
 import AppText from '../../../components/text/AppText';
 import { useFormatter } from '../../../contexts/FormatterContext';
@@ -14,6 +15,8 @@ export default function MonthlyTable({ months, currency }) {
   const styles = useStyles();
   const { formatDate, formatMoney } = useFormatter();
   const formatMonthLabel = useMonthLabel(currency);
+  const isNarrow = useIsNarrow();
+  const amountStyle = [styles.amount, isNarrow && styles.halfWidth];
 
   return (
     <View>
@@ -25,7 +28,7 @@ export default function MonthlyTable({ months, currency }) {
             variant="badge"
             color="onSurfaceVariant"
             align="right"
-            style={styles.amount}
+            style={amountStyle}
           >
             {t(labelKey)}
           </AppText>
@@ -41,7 +44,7 @@ export default function MonthlyTable({ months, currency }) {
           <AppText
             variant="caption"
             color="onSurfaceVariant"
-            style={styles.month}
+            style={[styles.month, isNarrow && styles.fullWidth]}
           >
             {formatDate(month.startDate, 'LLL yyyy')}
           </AppText>
@@ -51,7 +54,7 @@ export default function MonthlyTable({ months, currency }) {
               variant={month[field] > 0 ? 'label' : 'caption'}
               color={month[field] > 0 ? 'onSurface' : 'onSurfaceVariant'}
               align="right"
-              style={styles.amount}
+              style={amountStyle}
             >
               {formatMoney(month[field], currency)}
             </AmountText>
@@ -73,4 +76,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   month: { flexGrow: 1 },
   amount: { minWidth: '36%', paddingLeft: SPACING.sm },
+  fullWidth: { minWidth: '100%' },
+  halfWidth: { minWidth: '50%' },
 }));
