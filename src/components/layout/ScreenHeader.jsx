@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, SIZES, SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALES } from '../../theme/typography';
 import IconButton from '../buttons/IconButton';
 import AppText from '../text/AppText';
 
@@ -42,13 +43,20 @@ export default function ScreenHeader({
             role="heading"
             variant={hasLargeTitle ? 'largeTitle' : 'heading'}
             align={align}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.large}
             numberOfLines={subtitle ? 1 : 2}
           >
             {title}
           </AppText>
         )}
         {Boolean(subtitle) && (
-          <AppText variant="footnote" color="onSurfaceVariant" align={align}>
+          <AppText
+            variant="footnote"
+            color="onSurfaceVariant"
+            align={align}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.large}
+          >
             {subtitle}
           </AppText>
         )}

@@ -1,5 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { LARGE_VARIANTS, TYPOGRAPHY } from '../../theme/typography';
+import {
+  LARGE_VARIANTS,
+  MAX_FONT_SCALES,
+  TYPOGRAPHY,
+} from '../../theme/typography';
 import AppText from './AppText';
 
 // The character count of the display variant that fits a card on a 320 pt screen.
@@ -16,6 +20,15 @@ function calculateFontSize(variant, textLength) {
   );
 }
 
+/** A large variant follows the system's text size only while the amount fits on one line. */
+function calculateMaxFontScale(variant, textLength) {
+  if (!LARGE_VARIANTS.includes(variant)) return MAX_FONT_SCALES.regular;
+  const maxFontSize =
+    (TYPOGRAPHY.display.fontSize * FULL_SIZE_LENGTH) / textLength;
+  const fontScale = maxFontSize / calculateFontSize(variant, textLength);
+  return Math.min(Math.max(fontScale, 1), MAX_FONT_SCALES.large);
+}
+
 /** Never truncates: a long amount in a large variant shrinks, and any amount wraps if it must. */
 export default function AmountText({
   variant = 'bodyStrong',
@@ -23,10 +36,12 @@ export default function AmountText({
   children,
   ...textProps
 }) {
-  const fontSize = calculateFontSize(variant, String(children).length);
+  const textLength = String(children).length;
+  const fontSize = calculateFontSize(variant, textLength);
   return (
     <AppText
       variant={variant}
+      maxFontSizeMultiplier={calculateMaxFontScale(variant, textLength)}
       style={[styles.amount, { fontSize }, style]}
       {...textProps}
     >
