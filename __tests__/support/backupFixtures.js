@@ -1,7 +1,10 @@
 import { unzipSync, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createSqlJsDriver } from '../../dev/fakes/sqlJsDriver';
+import {
+  createSqlJsDriver,
+  serializeDatabase,
+} from '../../dev/fakes/sqlJsDriver';
 import {
   createBackupFile,
   openBackupFile,
@@ -53,7 +56,7 @@ export async function editBackupDatabase(sql) {
   const connection = await driver.open();
   await connection.execAsync(`DROP TRIGGER rejectRevisionUpdate; ${sql}`);
   return replaceBackupFiles({
-    'offerleaf.db': await driver.serialize(connection),
+    'offerleaf.db': serializeDatabase(connection),
   });
 }
 

@@ -97,13 +97,6 @@ export function createSqlJsDriver(initialBytes) {
       };
       return liveConnection;
     },
-    /** Only for fixtures and benchmarks. */
-    async serialize({ sqlDatabase }) {
-      const bytes = sqlDatabase.export();
-      // `export` reopens the database, which resets its pragmas.
-      sqlDatabase.exec('PRAGMA foreign_keys = ON');
-      return bytes;
-    },
     createTemporaryDatabase,
     archivedConnections,
     async archive(archiveName) {
@@ -112,4 +105,12 @@ export function createSqlJsDriver(initialBytes) {
       liveConnection = null;
     },
   };
+}
+
+/** Returns the bytes of a connection's database file, for fixtures and benchmarks. */
+export function serializeDatabase({ sqlDatabase }) {
+  const bytes = sqlDatabase.export();
+  // `export` reopens the database, which resets its pragmas.
+  sqlDatabase.exec('PRAGMA foreign_keys = ON');
+  return bytes;
 }
