@@ -3,21 +3,21 @@ import { indexProposals } from '../../../domain/search';
 
 const BATCH_SIZE = 500;
 
-/** Returns `startIndexing()`, which indexes `summaries` in batches so that input is handled between them. */
+/** Returns `startIndexing()`. From then on `summaries` are indexed in batches, so that input is handled between them. */
 export function useBackgroundIndexing(summaries) {
-  const [pendingSummaries, setPendingSummaries] = useState([]);
+  const [isEnabled, setIsEnabled] = useState(false);
 
   useEffect(() => {
     let timeoutId;
     function indexBatch(startIndex) {
       const endIndex = startIndex + BATCH_SIZE;
-      indexProposals(pendingSummaries.slice(startIndex, endIndex));
-      if (endIndex < pendingSummaries.length)
+      indexProposals(summaries.slice(startIndex, endIndex));
+      if (endIndex < summaries.length)
         timeoutId = setTimeout(() => indexBatch(endIndex));
     }
-    indexBatch(0);
+    if (isEnabled) indexBatch(0);
     return () => clearTimeout(timeoutId);
-  }, [pendingSummaries]);
+  }, [isEnabled, summaries]);
 
-  return () => setPendingSummaries(summaries);
+  return () => setIsEnabled(true);
 }
