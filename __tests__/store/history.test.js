@@ -42,6 +42,16 @@ test('appends the remaining summaries in order', async () => {
   ]);
 });
 
+test('rebuilds the list once for several background pages', async () => {
+  const { runThunk, store } = await launchWithProposals(531);
+  const listLengths = new Set();
+  store.subscribe(() => listLengths.add(listNumbers(store).length));
+
+  await runThunk(loadRemainingSummaries());
+
+  expect([...listLengths]).toEqual([30, 531]);
+});
+
 test('appends a page once when it is requested twice', async () => {
   const { runThunk, store } = await launchWithProposals(32);
 

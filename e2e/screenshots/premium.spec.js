@@ -17,7 +17,7 @@ test('paywall states', async ({
     isDemo: true,
     configureServices: ({ billing }) => billing.setPremium(false),
   });
-  await upgradeButton.scrollIntoViewIfNeeded();
+  await expect(upgradeButton).toBeInViewport();
   await captureScreen('premium-lapsed-history');
 
   await evaluateServices(({ billing }) => billing.pauseCalls());

@@ -73,6 +73,17 @@ describe('a lapse with four proposals', () => {
     ).toBeOnTheScreen();
   });
 
+  test('is shown above the rows', async () => {
+    await renderLapsedApp();
+    await screen.findByRole('button', { name: 'Get Premium' });
+
+    const [firstButton] = screen.getAllByRole('button', {
+      name: /^(Get Premium|Packaging)/,
+    });
+
+    expect(firstButton).toHaveAccessibleName('Get Premium');
+  });
+
   test('keeps the fourth proposal shareable', async () => {
     const { services } = await renderLapsedApp();
     await pressButton(/^Packaging/);

@@ -37,30 +37,40 @@ export const loadRemainingSummaries = createThunk(
 );
 
 /**
- * `pages` holds the summaries as they were read. A write puts its summary, or
+ * The pages hold the summaries as they were read. A write puts its summary, or
  * null for a deletion, in `changesById`, so it costs the same at any history size.
  */
+const INITIAL_STATE = {
+  firstPage: [],
+  backgroundPages: [],
+  nextCursor: null,
+  hasPageFailed: false,
+  changesById: {},
+  summaryCount: 0,
+};
+
 const historySlice = createSlice({
   name: 'history',
-  initialState: {
-    pages: [],
-    nextCursor: null,
-    changesById: {},
-    summaryCount: 0,
-  },
+  initialState: INITIAL_STATE,
   reducers: {},
   extraReducers: builder => {
     builder
       .addCase(appDataLoaded, (_state, { payload: { summaryPage } }) => ({
-        pages: [summaryPage.summaries],
+        ...INITIAL_STATE,
+        firstPage: summaryPage.summaries,
         nextCursor: summaryPage.nextCursor,
-        changesById: {},
         summaryCount: summaryPage.summaries.length,
       }))
+      .addCase(loadSummaryPage.pending, state => {
+        state.hasPageFailed = false;
+      })
+      .addCase(loadSummaryPage.rejected, state => {
+        state.hasPageFailed = true;
+      })
       .addCase(loadSummaryPage.fulfilled, (state, { payload, meta }) => {
         // A page that was requested before a restore, or twice, does not follow the last one.
         if (meta.arg.cursor !== original(state).nextCursor) return;
-        state.pages.push(payload.summaries);
+        state.backgroundPages.push(payload.summaries);
         state.nextCursor = payload.nextCursor;
         state.summaryCount += payload.summaries.length;
       })
@@ -109,20 +119,33 @@ function mergeSummaries(changedSummaries, storedSummaries) {
   return summaries.concat(changedSummaries.slice(changedIndex));
 }
 
-/** Every loaded summary, newest updated first. An unchanged summary keeps its identity. */
+export const selectHasAllSummaries = state => state.history.nextCursor === null;
+
+export const selectHasPageFailed = state => state.history.hasPageFailed;
+
+// Empty until the last page arrives, so the list is rebuilt once instead of per page.
+const selectBackgroundPages = state =>
+  selectHasAllSummaries(state)
+    ? state.history.backgroundPages
+    : INITIAL_STATE.backgroundPages;
+
+const selectStoredSummaries = createSelector(
+  [state => state.history.firstPage, selectBackgroundPages],
+  (firstPage, backgroundPages) => firstPage.concat(...backgroundPages),
+);
+
+/** The summaries, newest updated first. An unchanged summary keeps its identity. */
 export const selectSummaries = createSelector(
-  [state => state.history.pages, state => state.history.changesById],
-  (pages, changesById) =>
+  [selectStoredSummaries, state => state.history.changesById],
+  (storedSummaries, changesById) =>
     mergeSummaries(
       Object.values(changesById).filter(Boolean).sort(compareNewestFirst),
-      pages.flat().filter(({ id }) => !(id in changesById)),
+      storedSummaries.filter(({ id }) => !(id in changesById)),
     ),
 );
 
-/** The length of `selectSummaries`, without building that list. */
+/** Counts the summaries read so far, without building their list. */
 export const selectSummaryCount = state => state.history.summaryCount;
-
-export const selectHasAllSummaries = state => state.history.nextCursor === null;
 
 /** Its identity changes with every write to a proposal, and with a restore. */
 export const selectHistoryChanges = state => state.history.changesById;

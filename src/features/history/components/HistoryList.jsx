@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import RecyclerList from '../../../components/layout/RecyclerList';
 import { useContentPadding } from '../../../components/layout/useContentPadding';
+import { FREE_LIMITS } from '../../../domain/limits';
 import { useToday } from '../../../hooks/useToday';
+import { selectHasAllSummaries } from '../../../store/slices/historySlice';
 import { SPACING } from '../../../theme/metrics';
 import { useHistoryFilter } from '../hooks/useHistoryFilter';
 import BackupReminder from './BackupReminder';
@@ -11,6 +14,7 @@ import HistoryFilters from './HistoryFilters';
 import HistoryRow from './HistoryRow';
 import NoResults from './NoResults';
 import OverviewCard from './OverviewCard';
+import RemainingRowsStatus from './RemainingRowsStatus';
 
 const getRowKey = summary => summary.id;
 
@@ -19,6 +23,9 @@ export default function HistoryList({ summaries }) {
   const padding = useContentPadding({ hasFloatingButton: true });
   const filter = useHistoryFilter(summaries);
   const [openRowId, setOpenRowId] = useState(null);
+  const hasAllSummaries = useSelector(selectHasAllSummaries);
+  // After a lapse or a restore, the end of the list can be far off screen.
+  const isUsageInHeader = summaries.length > FREE_LIMITS.proposal;
 
   return (
     <RecyclerList
@@ -35,12 +42,20 @@ export default function HistoryList({ summaries }) {
       ListHeaderComponent={
         <View style={styles.header}>
           <OverviewCard defaultCurrency={summaries[0].currency} />
+          {isUsageInHeader && <FreeUsageNotice />}
           <BackupReminder />
           <HistoryFilters filter={filter} />
         </View>
       }
-      ListFooterComponent={FreeUsageNotice}
-      ListEmptyComponent={<NoResults filter={filter} />}
+      ListFooterComponent={
+        <>
+          {!hasAllSummaries && <RemainingRowsStatus />}
+          {!isUsageInHeader && <FreeUsageNotice />}
+        </>
+      }
+      ListEmptyComponent={
+        hasAllSummaries ? <NoResults filter={filter} /> : null
+      }
       contentContainerStyle={padding}
       onScrollBeginDrag={() => setOpenRowId(null)}
     />

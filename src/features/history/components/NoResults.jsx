@@ -1,18 +1,12 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import Button from '../../../components/buttons/Button';
 import EmptyState from '../../../components/feedback/EmptyState';
-import LoadingState from '../../../components/feedback/LoadingState';
-import { selectHasAllSummaries } from '../../../store/slices/historySlice';
 
 /** `filter` is the result of `useHistoryFilter`. */
 export default function NoResults({ filter }) {
   const { t } = useTranslation();
-  const hasAllSummaries = useSelector(selectHasAllSummaries);
-  if (!hasAllSummaries) return <LoadingState />;
-
   const matchCount = filter.getMatches(null).length;
   if (matchCount === 0) {
     return (

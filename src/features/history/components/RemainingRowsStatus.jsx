@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import LoadingState from '../../../components/feedback/LoadingState';
+import Notice from '../../../components/feedback/Notice';
+import {
+  loadRemainingSummaries,
+  selectHasPageFailed,
+} from '../../../store/slices/historySlice';
+
+/** The end of the list until every page has loaded. */
+export default function RemainingRowsStatus() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const hasPageFailed = useSelector(selectHasPageFailed);
+  if (!hasPageFailed) return <LoadingState />;
+
+  return (
+    <Notice
+      tone="error"
+      message={t('history.loadFailed')}
+      action={{
+        label: t('common.retry'),
+        onPress: () => dispatch(loadRemainingSummaries()),
+      }}
+    />
+  );
+}
