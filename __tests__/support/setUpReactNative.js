@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { listAccessibilityViolations } from './accessibilityAudit';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -33,7 +34,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 setUpTests();
 
 // The automatic cleanup yields first, which lets a list's timer fire outside `act`.
-afterEach(() => cleanupAsync());
+afterEach(async () => {
+  // Every test also checks the role and the name of each control that it leaves rendered.
+  const violations = listAccessibilityViolations();
+  await cleanupAsync();
+  expect(violations).toEqual([]);
+});
 
 // React Native loads components on first render, which a cold cache makes slow.
 configure({ asyncUtilTimeout: 20_000 });
