@@ -119,3 +119,28 @@ describe('unpriced items', () => {
     );
   });
 });
+
+describe('a double tap', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['Duplicate', /^Logo/, ['Logo', 'Logo', 'Guidelines']],
+    ['Delete', 'Add prices', ['Guidelines']],
+  ])(
+    'on %s acts once',
+    async (buttonName, sheetButtonName, expectedDescriptions) => {
+      const { listLineValues } = await renderItemsStep({
+        lineItems: ['Logo', 'Guidelines'].map(description =>
+          createLineItem({ description, unitPrice: 0 }),
+        ),
+      });
+      await pressButton(sheetButtonName);
+
+      await pressButton(buttonName);
+      await pressButton(buttonName);
+
+      expect(listLineValues('description')).toEqual(expectedDescriptions);
+    },
+  );
+});

@@ -10,6 +10,7 @@ import {
   findLineItemIndex,
   insertLineItems,
 } from '../../../../domain/lineItems';
+import { useDoubleTapDetection } from '../../../../hooks/useDoubleTapDetection';
 import {
   selectLineItem,
   selectLineItemCount,
@@ -31,6 +32,7 @@ export default function ItemEditorSheet({
   const { t } = useTranslation();
   const { createLineItem, updatePricing } = usePricingEditor();
   const { form, saveLineItem } = useItemForm(lineItem);
+  const detectDoubleTap = useDoubleTapDetection();
   const isNew = useSelector(state => !selectLineItem(state, lineItem.id));
   const lineItemCount = useSelector(selectLineItemCount);
 
@@ -58,6 +60,10 @@ export default function ItemEditorSheet({
     showSuccessToast(t('items.duplicated'));
   }
 
+  function duplicateItem() {
+    if (!detectDoubleTap()) form.handleSubmit(saveAndEditCopy)();
+  }
+
   function deleteAndClose() {
     onClose();
     onDeleteLineItem(lineItem.id);
@@ -78,7 +84,7 @@ export default function ItemEditorSheet({
             <IconButton
               icon={Copy}
               label={t('common.duplicate')}
-              onPress={() => form.handleSubmit(saveAndEditCopy)()}
+              onPress={duplicateItem}
             />
             <IconButton
               icon={Trash}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../../../components/buttons/IconButton';
 import FormSheet from '../../../../components/layout/FormSheet';
+import { useDoubleTapDetection } from '../../../../hooks/useDoubleTapDetection';
 import { useItemForm } from '../../hooks/useItemForm';
 import ItemFields from './ItemFields';
 import LineTotal from './LineTotal';
@@ -18,6 +19,7 @@ export default function UnpricedItemsSheet({
   const lineItem = lineItems[index];
   const isLast = index === lineItems.length - 1;
   const { form, saveLineItem } = useItemForm(lineItem);
+  const detectDoubleTap = useDoubleTapDetection();
 
   function openNextItem() {
     if (isLast) onClose();
@@ -29,6 +31,7 @@ export default function UnpricedItemsSheet({
   }
 
   function deleteAndContinue() {
+    if (detectDoubleTap()) return;
     onDeleteLineItem(lineItem.id);
     openNextItem();
   }
