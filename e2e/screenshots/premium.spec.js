@@ -35,6 +35,7 @@ test('paywall states', async ({
   await evaluateServices(({ billing }) => billing.setUnavailable(false));
   await purchaseButton.tap();
   await expect(page.getByText(t('premium.periods.year.title'))).toBeVisible();
+  await expect(purchaseButton).toBeInViewport({ ratio: 1 });
   await captureScreen('paywall');
 
   await evaluateServices(({ billing }) => {

@@ -3,12 +3,15 @@ import Crown from 'lucide-react-native/icons/crown';
 import InfinitySign from 'lucide-react-native/icons/infinity';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import IconTile from '../../../components/layout/IconTile';
 import ListRow from '../../../components/layout/ListRow';
 import AppText from '../../../components/text/AppText';
 import { useProposalUsageMessage } from '../../../hooks/useProposalUsageMessage';
 import { SPACING } from '../../../theme/metrics';
+
+// In points. In a shorter window the crown would push Purchase off screen.
+const MIN_HEIGHT_FOR_CROWN = 760;
 
 const BENEFIT_ICONS = {
   proposals: InfinitySign,
@@ -20,10 +23,11 @@ const BENEFIT_ICONS = {
 export default function PremiumBenefits({ recordType }) {
   const { t } = useTranslation();
   const proposalUsageMessage = useProposalUsageMessage();
+  const hasCrown = useWindowDimensions().height >= MIN_HEIGHT_FOR_CROWN;
 
   return (
     <View style={styles.container}>
-      <IconTile icon={Crown} size="xl" tone="premium" />
+      {hasCrown && <IconTile icon={Crown} size="xl" tone="premium" />}
       <AppText role="heading" variant="largeTitle" style={styles.title}>
         {t('premium.paywall.title')}
       </AppText>
