@@ -13,6 +13,15 @@ export const PRICING_STYLES = css`
   .pricing .row:first-child > :first-child {
     break-inside: auto;
   }
+  /* WebKit moves a flex container to the next page whole, but splits a table. */
+  .pricing:not(.stacked) .row:first-child .cells {
+    display: table;
+    width: 100%;
+    table-layout: fixed;
+  }
+  .pricing:not(.stacked) .row:first-child .cells > div {
+    display: table-cell;
+  }
   .list-heading {
     margin-bottom: 0.2rem;
   }
