@@ -25,6 +25,12 @@ test('with one draft, nothing awaits a reply and there is no win rate', async ()
   expect(await findButton('Insights, Awaiting reply €0.00')).toBeOnTheScreen();
 });
 
+test('without a follow-up, the last line of the card names its destination', async () => {
+  await renderHistory([{}]);
+
+  expect(screen.getByText('View insights')).toBeOnTheScreen();
+});
+
 test('the figures follow a deletion', async () => {
   await renderHistory([{ amount: 120000 }, { amount: 5000 }]);
   await runRowAction(/PR-0001/, 'Delete');

@@ -50,11 +50,6 @@ export default function OverviewCard({ defaultCurrency }) {
             <AmountText variant={figureVariant} color="onSummary">
               {awaiting ?? '–'}
             </AmountText>
-            {awaitingNotes.map(note => (
-              <AppText key={note} variant="caption" color="onSummaryVariant">
-                {note}
-              </AppText>
-            ))}
           </View>
           <Divider isVertical={!isStacked} color="summaryDivider" />
           <View>
@@ -68,11 +63,17 @@ export default function OverviewCard({ defaultCurrency }) {
         </View>
         <Icon icon={ChevronRight} size="sm" color="onSummaryVariant" />
       </View>
-      {followUps && (
+      {/* Never empty, so that the list does not move when the figures load. */}
+      <View style={styles.notes}>
+        {awaitingNotes.map(note => (
+          <AppText key={note} variant="caption" color="onSummaryVariant">
+            {note}
+          </AppText>
+        ))}
         <AppText variant="label" color="summaryFigure">
-          {followUps}
+          {followUps ?? t('insights.open')}
         </AppText>
-      )}
+      </View>
     </SummaryCard>
   );
 }
@@ -83,4 +84,5 @@ const styles = StyleSheet.create({
   figures: { flex: 1, gap: SPACING.md },
   columns: { flexDirection: 'row' },
   mainColumn: { flex: 1 },
+  notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
 });
