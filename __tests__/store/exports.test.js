@@ -1,4 +1,7 @@
-import { PICKED_LOGO_URI } from '../../dev/fakes/createFakeServices';
+import {
+  createFakeServices,
+  PICKED_LOGO_URI,
+} from '../../dev/fakes/createFakeServices';
 import { updateProfile } from '../../src/store/slices/profilesSlice';
 import { exportProposalPdf } from '../../src/store/thunks/exportThunks';
 import { createTestStore } from '../support/storeFixtures';
@@ -58,4 +61,20 @@ test('prints the next revision number on a draft that was sent before', async ()
   await testStore.editProposal(id, { title: 'Booking app' });
 
   expect(await exportHtml(testStore, id)).toContain('Revision 2');
+});
+
+test('prints the date of sending, not that of an earlier or later export', async () => {
+  let currentDate = new Date(2027, 0, 9, 12);
+  const testStore = await createTestStore(
+    createFakeServices({ getCurrentDate: () => currentDate }),
+  );
+  const { id } = await testStore.addProposal();
+  await exportHtml(testStore, id);
+  currentDate = new Date(2027, 0, 11, 12);
+  await testStore.markProposal(id, 'Sent');
+  currentDate = new Date(2027, 0, 14, 12);
+
+  const html = await exportHtml(testStore, id);
+
+  expect(html.match(/\d+ Jan 2027/g)).toEqual(['11 Jan 2027']);
 });

@@ -4,6 +4,7 @@ import {
   deleteUnusedLogos,
   updateProfile,
 } from '../../src/store/slices/profilesSlice';
+import { updateDocumentOptions } from '../../src/store/slices/proposalsSlice';
 import { saveSettings } from '../../src/store/slices/settingsSlice';
 import {
   exportProposalPdf,
@@ -111,6 +112,33 @@ test('prints no signature in the revision as it was sent', async () => {
   const { exportSentHtml } = await createSignedProposal();
 
   expect(await exportSentHtml()).not.toContain('Maya Okafor');
+});
+
+describe('after the document options change', () => {
+  const changeOptions = ({ id, runThunk }) =>
+    runThunk(
+      updateDocumentOptions({
+        proposalId: id,
+        changes: { design: 'classic', documentType: 'quote', language: 'de' },
+      }),
+    );
+
+  test('prints the signed copy as before', async () => {
+    const fixture = await createSignedProposal();
+    const originalHtml = await fixture.exportSignedHtml();
+
+    await changeOptions(fixture);
+
+    expect(await fixture.exportSignedHtml()).toBe(originalHtml);
+  });
+
+  test('prints an ordinary export with the new options', async () => {
+    const fixture = await createSignedProposal();
+
+    await changeOptions(fixture);
+
+    expect(await fixture.exportCurrentHtml()).toContain('Kostenvoranschlag');
+  });
 });
 
 test('lists each sending with its own total, followed by its decisions', async () => {

@@ -1,22 +1,27 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { showSuccessToast } from '../components/feedback/toasts';
 import { useConfirmation } from '../components/feedback/useConfirmation';
 import { useServices } from '../contexts/ServicesContext';
 import { STATUS } from '../domain/status';
+import { selectProposal } from '../store/slices/proposalsSlice';
 import { useAsyncAction } from './useAsyncAction';
 import { useStatusChange } from './useStatusChange';
 
-/** Returns `[sharePdf(uri), isPending]`. Omit `proposal` when the PDF is a stored revision. */
-export function useSharePdf(proposal) {
+/** Returns `[sharePdf(uri), isPending]`. Omit `proposalId` when the PDF is a stored revision. */
+export function useSharePdf(proposalId) {
   const { t } = useTranslation();
+  const store = useStore();
   const { fileSharing } = useServices();
   const requestConfirmation = useConfirmation();
-  const [changeStatus] = useStatusChange(proposal?.id, () =>
+  const [changeStatus] = useStatusChange(proposalId, () =>
     showSuccessToast(t('detail.statusChanged.Sent')),
   );
 
   return useAsyncAction(async uri => {
     await fileSharing.shareFile({ uri, fileType: 'pdf' });
+    // The status may have changed while the PDF was being created.
+    const proposal = selectProposal(store.getState(), proposalId);
     if (proposal?.status !== STATUS.DRAFT) return;
 
     // The share sheet does not report cancellation, so only the user knows.

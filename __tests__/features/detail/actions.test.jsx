@@ -3,6 +3,18 @@ import { pressButton } from '../../support/controls';
 import { renderDetail } from '../../support/proposalScreens';
 import { getStepTab } from '../../support/wizardScreens';
 
+/** Presses Share with an export that stays pending, and returns the function that completes it. */
+async function startPendingShare({ pdfPrinter }) {
+  let resolveExport;
+  pdfPrinter.createPdf.mockReturnValueOnce(
+    new Promise(resolve => {
+      resolveExport = resolve;
+    }),
+  );
+  await pressButton('Share');
+  return () => act(async () => resolveExport({ uri: 'file:///PR-0001.pdf' }));
+}
+
 test.each(['Sent', 'Accepted', 'Declined'])(
   'warns before editing a proposal that is %s',
   async status => {
@@ -70,18 +82,23 @@ test('shows a toast and keeps the draft when the export fails', async () => {
 
 test('opens no share sheet when the user leaves during the export', async () => {
   const { services } = await renderDetail();
-  let resolveExport;
-  services.pdfPrinter.createPdf.mockReturnValueOnce(
-    new Promise(resolve => {
-      resolveExport = resolve;
-    }),
-  );
-  await pressButton('Share');
+  const completeExport = await startPendingShare(services);
   await pressButton('Back');
 
-  await act(async () => resolveExport({ uri: 'file:///PR-0001.pdf' }));
+  await completeExport();
 
   expect(services.fileSharing.shareFile).not.toHaveBeenCalled();
+});
+
+test('asks nothing after sharing a draft that was marked Sent during the export', async () => {
+  const { services } = await renderDetail();
+  const completeExport = await startPendingShare(services);
+  await pressButton('Mark as sent');
+
+  await completeExport();
+
+  expect(services.fileSharing.shareFile).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Did you send it?')).not.toBeOnTheScreen();
 });
 
 test('opens the duplicate', async () => {

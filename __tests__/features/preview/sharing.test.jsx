@@ -9,6 +9,7 @@ import {
 } from '../../support/proposalScreens';
 import { createTestServices } from '../../support/renderApp';
 import { createLineItem, createTestStore } from '../../support/storeFixtures';
+import { changeAppState } from '../../support/systemEvents';
 
 test.each([
   ['Q/2027/', 'Q/2027/0001', 'Q-2027-0001.pdf'],
@@ -57,6 +58,17 @@ test('shows and shares the new price and order after an edit', async () => {
 
   expect(shownJob.html).toMatch(/Storefront.+Workshop.+£120\.00/s);
   expect(getSharedJob(services)).toBe(shownJob);
+});
+
+test('shares a draft with the current date after its preview was left open overnight', async () => {
+  const { services } = await renderPreview();
+  services.getCurrentDate.mockReturnValue(new Date(2027, 0, 10, 8));
+
+  await changeAppState('active');
+  await findShownJob(services);
+  await pressButton('Share');
+
+  expect(getSharedJob(services).html).toContain('10 Jan 2027');
 });
 
 test('writes nothing when a shared draft is kept as a draft', async () => {

@@ -32,13 +32,10 @@ async function printSnapshot(snapshot, { logoStorage, pdfPrinter }) {
     logoDataUri: logoUri && (await logoStorage.readLogoDataUri(logoUri)),
     usesCssMargins: pdfPrinter.usesCssMargins,
   });
-  return {
-    ...(await pdfPrinter.createPdf(printJob)),
-    fileName: printJob.fileName,
-  };
+  return pdfPrinter.createPdf(printJob);
 }
 
-/** Takes a proposal id and returns `{ uri, fileName, pageCount }`. Each export is a new file. */
+/** Takes a proposal id and returns `{ uri, pageCount }`. Each export is a new file. */
 export const exportProposalPdf = createThunk(
   'export/proposalPdf',
   async (proposalId, { dispatch, extra }) =>

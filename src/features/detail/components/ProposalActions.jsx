@@ -19,7 +19,7 @@ export default function ProposalActions({ proposal }) {
   const navigation = useNavigation();
   const requestEdit = useEditProposal(proposal);
   const runIfExportable = useExportRequirements(proposal);
-  const [shareExport, isSharing] = useShareExport(proposal);
+  const [shareExport, isSharing] = useShareExport(proposal.id);
   const [requestDuplicate, isDuplicating] = useDuplicateProposal();
 
   const openPreview = () =>

@@ -6,13 +6,13 @@ import { useSharePdf } from '../../../hooks/useSharePdf';
 
 /**
  * Returns `[shareExport(exportAction), isPending]`, which dispatches an export
- * thunk and shares its PDF. Omit `proposal` for a stored revision.
+ * thunk and shares its PDF. Omit `proposalId` for a stored revision.
  */
-export function useShareExport(proposal) {
+export function useShareExport(proposalId) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const [sharePdf] = useSharePdf(proposal);
+  const [sharePdf] = useSharePdf(proposalId);
 
   return useAsyncAction(async exportAction => {
     const { uri } = await dispatch(exportAction).unwrap();

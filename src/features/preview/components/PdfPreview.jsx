@@ -12,13 +12,13 @@ import { useSharePdf } from '../../../hooks/useSharePdf';
 import PdfPages from './PdfPages';
 
 /**
- * `exportQuery` is the `useThunkQuery` result of an export thunk. `proposal` is
+ * `exportQuery` is the `useThunkQuery` result of an export thunk. `proposalId` is
  * omitted for a stored revision, and `children` are rendered above Share.
  */
 export default function PdfPreview({
   fileName,
   exportQuery,
-  proposal,
+  proposalId,
   isSavingOptions = false,
   shareLabel,
   onBack,
@@ -28,7 +28,7 @@ export default function PdfPreview({
   const { pdfPrinter } = useServices();
   const { data: pdf, error, isLoading, retry } = exportQuery;
   const [pageNumbersByUri, setPageNumbersByUri] = useState({});
-  const [sharePdf, isSharing] = useSharePdf(proposal);
+  const [sharePdf, isSharing] = useSharePdf(proposalId);
   const [printPdf, isPrinting] = useAsyncAction(
     () => pdfPrinter.printPdf(pdf.uri),
     t('preview.printFailed'),

@@ -1,23 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { useThunkQuery } from '../../../hooks/useThunkQuery';
+import { useToday } from '../../../hooks/useToday';
 import { exportProposalPdf } from '../../../store/thunks/exportThunks';
 import { useDocumentOptionsChange } from '../hooks/useDocumentOptionsChange';
 import DocumentControls from './DocumentControls';
 import PdfPreview from './PdfPreview';
 
-/** The proposal's current content, exported again whenever a document option changes value. */
+/** The proposal's current content, exported again when a document option or today's date, which a draft prints, changes. */
 export default function ProposalPreview({ proposal, ...previewProps }) {
   const { t } = useTranslation();
   const { id, documentOptions } = proposal;
+  const today = useToday();
   const exportQuery = useThunkQuery(
     exportProposalPdf,
     id,
-    JSON.stringify(documentOptions),
+    JSON.stringify([documentOptions, today]),
   );
   const [changeOptions, isSavingOptions] = useDocumentOptionsChange(id);
   return (
     <PdfPreview
-      proposal={proposal}
+      proposalId={id}
       exportQuery={exportQuery}
       isSavingOptions={isSavingOptions}
       shareLabel={t('detail.actions.share')}
