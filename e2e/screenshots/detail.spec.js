@@ -16,6 +16,11 @@ test('sent proposal', async ({ page, openApp, captureScreen, t }) => {
   await openProposal({ page }, 'Website redesign');
   await captureScreen('detail-sent');
 
+  await tapButton(page, t('detail.mark.Accepted'));
+  await page.getByRole('checkbox').tap();
+  await captureScreen('detail-options');
+  await tapButton(page, t('common.close'));
+
   await tapButton(page, t('common.edit'));
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen('detail-edit-warning');
@@ -24,11 +29,6 @@ test('sent proposal', async ({ page, openApp, captureScreen, t }) => {
   await tapButton(page, t('common.moreActions'));
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen('detail-menu');
-  await tapButton(page, t('common.close'));
-
-  await tapButton(page, t('detail.mark.Accepted'));
-  await page.getByRole('checkbox').tap();
-  await captureScreen('detail-options');
   await tapButton(page, t('common.close'));
 
   await tapButton(page, t('detail.mark.Declined'));

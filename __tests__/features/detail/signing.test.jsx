@@ -94,10 +94,7 @@ test('prints the name, the drawn stroke and the date in the signed copy', async 
   await pressButton('Accept and sign');
   await pressButton('Done');
 
-  const shareButtons = await screen.findAllByRole('button', {
-    name: 'Share signed copy',
-  });
-  await userEvent.press(shareButtons.at(-1));
+  await pressButton('Share signed copy, Signed by Maya Okafor');
 
   expect(getSharedJob(services).html).toMatch(
     /Maya Okafor.+d="M10 20L10 20L200 90".+9 Jan 2027/s,

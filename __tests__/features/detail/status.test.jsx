@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from '../../support/controls';
 import { injectWriteFailure } from '../../support/databaseFaults';
 import {
@@ -86,4 +86,41 @@ test('shows an error and keeps the status when the write fails', async () => {
     /couldn’t be saved/,
   );
   expect(screen.getByLabelText('Sent, 9 Jan 2027')).toBeOnTheScreen();
+});
+
+describe('consecutive taps', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('a double tap on Mark as sent does not also accept', async () => {
+    await renderDetail();
+    jest.useFakeTimers();
+
+    await pressButton('Mark as sent');
+    await pressButton('Mark accepted');
+
+    expect(screen.getByLabelText('Sent, 9 Jan 2027')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Mark accepted does not answer the options question', async () => {
+    await renderDetailWithOptions();
+    jest.useFakeTimers();
+
+    await pressButton('Mark accepted');
+    await pressButton('Mark accepted');
+
+    expect(
+      screen.getByText('Which options did the client choose?'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a tap one second after Mark as sent accepts', async () => {
+    await renderDetail();
+    jest.useFakeTimers();
+    await pressButton('Mark as sent');
+
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await pressButton('Mark accepted');
+
+    expect(screen.getByLabelText('Accepted, 9 Jan 2027')).toBeOnTheScreen();
+  });
 });

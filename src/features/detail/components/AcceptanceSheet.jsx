@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/buttons/Button';
 import Sheet from '../../../components/layout/Sheet';
 import TotalsSummary from '../../../components/proposal/TotalsSummary';
-import { STATUS } from '../../../domain/status';
 import { calculateTotals } from '../../../domain/totals';
-import { useStatusChange } from '../../../hooks/useStatusChange';
 import OptionChecklist from './OptionChecklist';
 
-/** Asks which optional lines the client chose, and marks the proposal Accepted with them. */
-export default function AcceptanceSheet({ proposal, onClose }) {
+/** Asks which optional lines the client chose, and calls `onAccept(selectedLineItemIds)`. */
+export default function AcceptanceSheet({
+  proposal,
+  isSaving,
+  onAccept,
+  onClose,
+}) {
   const { t } = useTranslation();
   const [selectedLineItemIds, setSelectedLineItemIds] = useState([]);
-  const [changeStatus, isPending] = useStatusChange(proposal.id, onClose);
   return (
     <Sheet
       title={t('detail.optionsQuestion')}
@@ -28,8 +30,8 @@ export default function AcceptanceSheet({ proposal, onClose }) {
           <Button
             icon={Check}
             label={t('detail.mark.Accepted')}
-            isLoading={isPending}
-            onPress={() => changeStatus(STATUS.ACCEPTED, selectedLineItemIds)}
+            isLoading={isSaving}
+            onPress={() => onAccept(selectedLineItemIds)}
           />
         </>
       }

@@ -1,22 +1,17 @@
-import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import Card from '../../../components/layout/Card';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import AppText from '../../../components/text/AppText';
 import Icon from '../../../components/text/Icon';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 
-// In points, at the default text size.
 const MIN_FOUR_COLUMN_WIDTH = 360;
 
 /** Takes a quarter of a wrapping row, or half of it when the labels need the room. */
 export default function ActionTile({ icon, label, isLoading, onPress }) {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const hasFourColumns = width / fontScale >= MIN_FOUR_COLUMN_WIDTH;
+  const hasFourColumns = !useIsNarrow(MIN_FOUR_COLUMN_WIDTH);
   return (
     <Card
       aria-label={label}

@@ -7,11 +7,16 @@ import { getNextStatuses, STATUS } from '../../../domain/status';
 import { STATUS_ICONS } from '../utils/statusIcons';
 
 /** Corrects a decision, through a sheet of the statuses that can follow `status`. */
-export default function ChangeStatusButton({ status, isSigned, onSelect }) {
+export default function ChangeStatusButton({
+  status,
+  isSigned,
+  onSelect,
+  style,
+}) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  // An unsigned acceptance has no primary action to share the row with.
-  const isAlone = status === STATUS.ACCEPTED && !isSigned;
+  // An accepted proposal has no primary action to share the row with.
+  const isAlone = status === STATUS.ACCEPTED;
   return (
     <>
       <Button
@@ -20,6 +25,7 @@ export default function ChangeStatusButton({ status, isSigned, onSelect }) {
         aria-label={t('detail.actions.changeStatus')}
         trailingIcon={ChevronUp}
         onPress={() => setIsSheetVisible(true)}
+        style={style}
       />
       <ActionSheet
         isVisible={isSheetVisible}

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/buttons/Button';
 import { findExportIssues } from '../../../domain/proposalIssues';
 import { STATUS } from '../../../domain/status';
-import { findCurrentSignedEvent } from '../../../domain/timeline';
 import { useEditProposal } from '../hooks/useEditProposal';
 import StatusActions from './StatusActions';
 
 /** An incomplete draft cannot change status, so its primary action resumes the wizard. */
-export default function DetailFooter({ proposal, events }) {
+export default function DetailFooter({ proposal, isSigned }) {
   const { t } = useTranslation();
   const requestEdit = useEditProposal(proposal);
   const isIncomplete =
@@ -21,9 +20,6 @@ export default function DetailFooter({ proposal, events }) {
       onPress={requestEdit}
     />
   ) : (
-    <StatusActions
-      proposal={proposal}
-      signedEvent={findCurrentSignedEvent(events, proposal.status)}
-    />
+    <StatusActions proposal={proposal} isSigned={isSigned} />
   );
 }

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import Screen from '../../../components/layout/Screen';
 import { toCalendarDate } from '../../../domain/dates';
 import { STATUS } from '../../../domain/status';
+import { findCurrentSignedEvent } from '../../../domain/timeline';
 import { calculateTotals } from '../../../domain/totals';
 import { useThunkQuery } from '../../../hooks/useThunkQuery';
 import { selectProfile } from '../../../store/slices/profilesSlice';
@@ -17,6 +18,7 @@ import ProposalActions from './ProposalActions';
 import ProposalMenu from './ProposalMenu';
 import ProposalSummary from './ProposalSummary';
 import SignatureEntry from './SignatureEntry';
+import SignedCopyEntry from './SignedCopyEntry';
 import TimelineCard from './timeline/TimelineCard';
 
 export default function ProposalDetail({ proposal, onBack }) {
@@ -29,6 +31,7 @@ export default function ProposalDetail({ proposal, onBack }) {
     error,
     retry,
   } = useThunkQuery(loadTimeline, id, status);
+  const signedEvent = findCurrentSignedEvent(events, status);
   const totals = useMemo(
     () => calculateTotals(proposal, proposal.selectedLineItemIds),
     [proposal],
@@ -45,6 +48,7 @@ export default function ProposalDetail({ proposal, onBack }) {
       />
       <ProposalActions proposal={proposal} />
       {status === STATUS.SENT && <SignatureEntry proposalId={id} />}
+      {signedEvent && <SignedCopyEntry signedEvent={signedEvent} />}
     </>
   );
 
@@ -53,7 +57,9 @@ export default function ProposalDetail({ proposal, onBack }) {
       title={proposal.number}
       onBack={onBack}
       headerActions={<ProposalMenu proposal={proposal} onDeleted={onBack} />}
-      footer={<DetailFooter proposal={proposal} events={events} />}
+      footer={
+        <DetailFooter proposal={proposal} isSigned={Boolean(signedEvent)} />
+      }
     >
       <LineItemList
         proposal={proposal}

@@ -1,30 +1,41 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Button from '../../../components/buttons/Button';
 import ButtonRow from '../../../components/buttons/ButtonRow';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { getNextStatuses, STATUS } from '../../../domain/status';
 import { useStatusChange } from '../../../hooks/useStatusChange';
+import { SPACING } from '../../../theme/metrics';
+import { useDoubleTapDetection } from '../hooks/useDoubleTapDetection';
 import { STATUS_ICONS } from '../utils/statusIcons';
 import AcceptanceSheet from './AcceptanceSheet';
 import ChangeStatusButton from './ChangeStatusButton';
-import ShareSignedCopyButton from './ShareSignedCopyButton';
 
-/** The status moves of an exportable proposal. `signedEvent` is its current signed acceptance, or null. */
-export default function StatusActions({ proposal, signedEvent }) {
+const MIN_WIDTH_WITH_ICON = 360;
+
+/** The status moves of an exportable proposal. */
+export default function StatusActions({ proposal, isSigned }) {
   const { t } = useTranslation();
-  const [changeStatus, isPending] = useStatusChange(proposal.id);
-  const [isAcceptanceSheetVisible, setIsAcceptanceSheetVisible] =
-    useState(false);
+  const hasIcon = !useIsNarrow(MIN_WIDTH_WITH_ICON);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = () => setIsSheetVisible(false);
+  const [changeStatus, isPending] = useStatusChange(proposal.id, closeSheet);
+  // The next action's button replaces the tapped one before a double tap has ended.
+  const detectDoubleTap = useDoubleTapDetection();
   const { status } = proposal;
   const [likelyStatus] = getNextStatuses(status);
 
   function requestStatus(nextStatus) {
+    if (detectDoubleTap()) return;
     const hasOptions = proposal.lineItems.some(({ isOptional }) => isOptional);
-    if (nextStatus === STATUS.ACCEPTED && hasOptions) {
-      setIsAcceptanceSheetVisible(true);
-    } else {
-      changeStatus(nextStatus);
-    }
+    if (nextStatus === STATUS.ACCEPTED && hasOptions) setIsSheetVisible(true);
+    else changeStatus(nextStatus);
+  }
+
+  function acceptWithOptions(selectedLineItemIds) {
+    if (selectedLineItemIds.length === 0 && detectDoubleTap()) return;
+    changeStatus(STATUS.ACCEPTED, selectedLineItemIds);
   }
 
   return (
@@ -37,33 +48,41 @@ export default function StatusActions({ proposal, signedEvent }) {
             aria-label={t('detail.mark.Declined')}
             isDisabled={isPending}
             onPress={() => requestStatus(STATUS.DECLINED)}
+            style={styles.secondaryButton}
           />
         )}
         {Boolean(proposal.decidedAt) && (
           <ChangeStatusButton
             status={status}
-            isSigned={Boolean(signedEvent)}
+            isSigned={isSigned}
             onSelect={requestStatus}
+            style={styles.secondaryButton}
           />
         )}
         {status !== STATUS.ACCEPTED && (
           <Button
-            icon={STATUS_ICONS[likelyStatus]}
+            icon={hasIcon && STATUS_ICONS[likelyStatus]}
             label={t(`detail.mark.${likelyStatus}`)}
             isDisabled={isPending}
             onPress={() => requestStatus(likelyStatus)}
+            style={styles.primaryButton}
           />
         )}
-        {signedEvent && (
-          <ShareSignedCopyButton icon={null} decisionId={signedEvent.id} />
-        )}
       </ButtonRow>
-      {isAcceptanceSheetVisible && (
+      {isSheetVisible && (
         <AcceptanceSheet
           proposal={proposal}
-          onClose={() => setIsAcceptanceSheetVisible(false)}
+          isSaving={isPending}
+          onAccept={acceptWithOptions}
+          onClose={closeSheet}
         />
       )}
     </>
   );
 }
+
+// Less than the default padding, so that two buttons share a row on a 320 pt screen.
+const styles = StyleSheet.create({
+  secondaryButton: { paddingHorizontal: SPACING.lg },
+  primaryButton: { paddingHorizontal: SPACING.sm },
+});

@@ -54,5 +54,4 @@ const styles = StyleSheet.create({
   },
   section: { paddingTop: SPACING.md, paddingHorizontal: 0 },
   line: { gap: SPACING.xs, paddingVertical: SPACING.md },
-  badge: { alignSelf: 'flex-start' },
 });

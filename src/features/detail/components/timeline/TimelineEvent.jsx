@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Signature from 'lucide-react-native/icons/signature';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { STATUS_TONES } from '../../../../components/proposal/statusTones';
 import { useLabels } from '../../../../components/proposal/useLabels';
 import AppText from '../../../../components/text/AppText';
@@ -9,9 +8,8 @@ import { ROUTES } from '../../../../constants/routeNames';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import { toCalendarDate } from '../../../../domain/dates';
 import { STATUS } from '../../../../domain/status';
-import { SPACING } from '../../../../theme/metrics';
 import { STATUS_ICONS } from '../../utils/statusIcons';
-import ShareSignedCopyButton from '../ShareSignedCopyButton';
+import ShareSignedCopyButton from './ShareSignedCopyButton';
 import TimelineRow from './TimelineRow';
 
 /** One event of `buildTimeline`. A sending or a signature opens as a PDF. */
@@ -61,19 +59,7 @@ export default function TimelineEvent({ event, proposalId, isLast }) {
           })}
         </AppText>
       )}
-      <ShareSignedCopyButton
-        variant="text"
-        decisionId={id}
-        style={styles.button}
-      />
+      <ShareSignedCopyButton decisionId={id} />
     </TimelineRow>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    maxWidth: '100%',
-    alignSelf: 'flex-start',
-    marginLeft: -SPACING.sm,
-  },
-});
