@@ -7,7 +7,7 @@ import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { getNextStatuses, STATUS } from '../../../domain/status';
 import { useStatusChange } from '../../../hooks/useStatusChange';
 import { SPACING } from '../../../theme/metrics';
-import { useDoubleTapDetection } from '../hooks/useDoubleTapDetection';
+import { useDoubleTapDetection } from '../../../hooks/useDoubleTapDetection';
 import { STATUS_ICONS } from '../utils/statusIcons';
 import AcceptanceSheet from './AcceptanceSheet';
 import ChangeStatusButton from './ChangeStatusButton';
