@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { useDropFallback } from '../../../../src/features/wizard/hooks/useDropFallback';
+import { useDropFallback } from '../../../../src/features/wizard/hooks/items/useDropFallback';
 
 const MOVE = { from: 1, to: 2 };
 

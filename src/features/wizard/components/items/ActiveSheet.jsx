@@ -1,4 +1,4 @@
-import { useUndoableDelete } from '../../hooks/useUndoableDelete';
+import { useUndoableDelete } from '../../hooks/items/useUndoableDelete';
 import PastItemsSheet from '../library/PastItemsSheet';
 import DiscountSheet from './DiscountSheet';
 import ItemEditorSheet from './ItemEditorSheet';

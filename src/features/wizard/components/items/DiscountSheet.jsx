@@ -18,7 +18,7 @@ import {
   selectDraftPricing,
   selectDraftTotals,
 } from '../../../../store/slices/draftSlice';
-import { usePricingEditor } from '../../hooks/usePricingEditor';
+import { usePricingEditor } from '../../hooks/items/usePricingEditor';
 
 export default function DiscountSheet({ onClose }) {
   const { t } = useTranslation();

@@ -15,8 +15,8 @@ import {
   selectLineItem,
   selectLineItemCount,
 } from '../../../../store/selectors/itemSelectors';
-import { useItemForm } from '../../hooks/useItemForm';
-import { usePricingEditor } from '../../hooks/usePricingEditor';
+import { useItemForm } from '../../hooks/items/useItemForm';
+import { usePricingEditor } from '../../hooks/items/usePricingEditor';
 import ItemFields from './ItemFields';
 import LineTotal from './LineTotal';
 import { SHEET_NAMES } from './sheetNames';

@@ -6,7 +6,7 @@ import EmptyState from '../../../../components/feedback/EmptyState';
 import ScrollBody from '../../../../components/layout/ScrollBody';
 import { selectItemRows } from '../../../../store/selectors/itemSelectors';
 import { SPACING } from '../../../../theme/metrics';
-import { useItemSheets } from '../../hooks/useItemSheets';
+import { useItemSheets } from '../../hooks/items/useItemSheets';
 import ActiveSheet from './ActiveSheet';
 import ItemList from './ItemList';
 import ItemsHeader from './ItemsHeader';

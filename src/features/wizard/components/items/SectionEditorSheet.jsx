@@ -9,7 +9,7 @@ import FormSheet from '../../../../components/layout/FormSheet';
 import { useServices } from '../../../../contexts/ServicesContext';
 import { createRequiredTextSchema } from '../../../../domain/schemas/textSchemas';
 import { upsertSection } from '../../../../domain/sections';
-import { usePricingEditor } from '../../hooks/usePricingEditor';
+import { usePricingEditor } from '../../hooks/items/usePricingEditor';
 
 const sectionSchema = object({ title: createRequiredTextSchema() });
 

@@ -9,7 +9,7 @@ import ActionSheet from '../../../../components/layout/ActionSheet';
 import { useServices } from '../../../../contexts/ServicesContext';
 import { moveSection } from '../../../../domain/sections';
 import { selectSections } from '../../../../store/selectors/itemSelectors';
-import { usePricingEditor } from '../../hooks/usePricingEditor';
+import { usePricingEditor } from '../../hooks/items/usePricingEditor';
 import { SHEET_NAMES } from './sheetNames';
 
 export default function SectionMenuSheet({

@@ -10,7 +10,7 @@ import {
   toTaxFormValues,
 } from '../../../../domain/schemas/taxSchema';
 import { changeDraft, selectDraft } from '../../../../store/slices/draftSlice';
-import { usePriceChange } from '../../hooks/usePriceChange';
+import { usePriceChange } from '../../hooks/items/usePriceChange';
 
 export default function TaxSheet({ onClose }) {
   const { t } = useTranslation();

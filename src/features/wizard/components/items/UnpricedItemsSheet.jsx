@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../../../components/buttons/IconButton';
 import FormSheet from '../../../../components/layout/FormSheet';
 import { useDoubleTapDetection } from '../../../../hooks/useDoubleTapDetection';
-import { useItemForm } from '../../hooks/useItemForm';
+import { useItemForm } from '../../hooks/items/useItemForm';
 import ItemFields from './ItemFields';
 import LineTotal from './LineTotal';
 

@@ -4,7 +4,7 @@ import ClientRow from '../../../../components/library/ClientRow';
 import { pickFields } from '../../../../domain/objects';
 import { CLIENT_FIELDS } from '../../../../domain/proposal';
 import { useLibraryList } from '../../../../hooks/useLibraryList';
-import { useSuggestions } from '../../hooks/useSuggestions';
+import { useSuggestions } from '../../hooks/library/useSuggestions';
 
 /** Recent clients for an empty `query`, and matches otherwise. */
 export default function ClientSuggestions({ query, onSelect }) {

@@ -4,8 +4,8 @@ import ListRow from '../../../../components/layout/ListRow';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import { formatAmountInput } from '../../../../domain/schemas/lineItemSchema';
 import { useDraftField } from '../../hooks/useDraftField';
-import { usePastItems } from '../../hooks/usePastItems';
-import { useSuggestions } from '../../hooks/useSuggestions';
+import { usePastItems } from '../../hooks/library/usePastItems';
+import { useSuggestions } from '../../hooks/library/useSuggestions';
 
 /** Offers the past items that match a non-blank `query`, and fills the enclosing item form with the chosen one. */
 export default function ItemSuggestions({ query, onFilled }) {

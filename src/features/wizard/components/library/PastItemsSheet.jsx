@@ -10,8 +10,8 @@ import LibraryList from '../../../../components/library/LibraryList';
 import { MAX_LINE_ITEM_COUNT } from '../../../../domain/limits';
 import { insertLineItems } from '../../../../domain/lineItems';
 import { selectLineItemCount } from '../../../../store/selectors/itemSelectors';
-import { usePastItems } from '../../hooks/usePastItems';
-import { usePricingEditor } from '../../hooks/usePricingEditor';
+import { usePastItems } from '../../hooks/library/usePastItems';
+import { usePricingEditor } from '../../hooks/items/usePricingEditor';
 
 /** Adds past items to the draft, in the order in which they were checked. */
 export default function PastItemsSheet({ onClose }) {

@@ -16,7 +16,7 @@ import {
   selectProposal,
   updateDocumentOptions,
 } from '../../../../store/slices/proposalsSlice';
-import { usePriceChange } from '../usePriceChange';
+import { usePriceChange } from '../items/usePriceChange';
 
 /** A built-in template is listed in the app's language and applied in the document's. */
 function translateTemplate(template, language) {

@@ -11,7 +11,7 @@ import {
   selectDraftPricing,
 } from '../../../../store/slices/draftSlice';
 import { selectProfile } from '../../../../store/slices/profilesSlice';
-import { usePriceChange } from '../usePriceChange';
+import { usePriceChange } from '../items/usePriceChange';
 
 /** Returns `changeSender(profileId)`, which asks before the profile's defaults replace edited values. */
 export function useSenderChange() {

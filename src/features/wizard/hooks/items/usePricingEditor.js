@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
-import { useServices } from '../../../contexts/ServicesContext';
-import { insertLineItems } from '../../../domain/lineItems';
-import { LINE_ITEM_DEFAULTS } from '../../../domain/proposal';
-import { getLastSectionId } from '../../../domain/sections';
+import { useServices } from '../../../../contexts/ServicesContext';
+import { insertLineItems } from '../../../../domain/lineItems';
+import { LINE_ITEM_DEFAULTS } from '../../../../domain/proposal';
+import { getLastSectionId } from '../../../../domain/sections';
 import {
   changeDraft,
   selectDraftPricing,
-} from '../../../store/slices/draftSlice';
+} from '../../../../store/slices/draftSlice';
 import { useLimitCheck } from './useLimitCheck';
 
 /** Returns stable functions that read the draft when called, so a caller does not render on every edit. */

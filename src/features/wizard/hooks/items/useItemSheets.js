@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { SHEET_NAMES } from '../components/items/sheetNames';
+import { SHEET_NAMES } from '../../components/items/sheetNames';
 import { usePricingEditor } from './usePricingEditor';
 
 /** Tracks the items step's one open sheet, as `{ name, props }` or null. */

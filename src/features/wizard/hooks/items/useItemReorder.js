@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useServices } from '../../../contexts/ServicesContext';
-import { moveLineItemRow } from '../../../domain/itemRows';
+import { useServices } from '../../../../contexts/ServicesContext';
+import { moveLineItemRow } from '../../../../domain/itemRows';
 import { usePricingEditor } from './usePricingEditor';
 
 const DRAG_ACTIVATION_DISTANCE = 10;

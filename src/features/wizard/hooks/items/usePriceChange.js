@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../../../components/feedback/useConfirmation';
-import { useFormatter } from '../../../contexts/FormatterContext';
+import { useConfirmation } from '../../../../components/feedback/useConfirmation';
+import { useFormatter } from '../../../../contexts/FormatterContext';
 import {
   changesPriceMeaning,
   findFirstPrice,
   rescaleAmount,
   rescalePrices,
-} from '../../../domain/priceChange';
+} from '../../../../domain/priceChange';
 import { useLimitCheck } from './useLimitCheck';
 
 /**

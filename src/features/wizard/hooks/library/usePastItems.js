@@ -1,8 +1,11 @@
 import { useMemo } from 'react';
-import { useLabels } from '../../../components/proposal/useLabels';
-import { listDistinctItems, toItemSuggestion } from '../../../domain/library';
-import { useLibraryList } from '../../../hooks/useLibraryList';
-import { useDraftField } from './useDraftField';
+import { useLabels } from '../../../../components/proposal/useLabels';
+import {
+  listDistinctItems,
+  toItemSuggestion,
+} from '../../../../domain/library';
+import { useLibraryList } from '../../../../hooks/useLibraryList';
+import { useDraftField } from '../useDraftField';
 
 /** Returns the saved items, priced only in the open draft's currency and tax mode. */
 export function usePastItems() {

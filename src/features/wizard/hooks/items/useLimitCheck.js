@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast } from '../../../components/feedback/toasts';
-import { useFormatter } from '../../../contexts/FormatterContext';
-import { findLimitError } from '../../../domain/pricingLimits';
+import { showErrorToast } from '../../../../components/feedback/toasts';
+import { useFormatter } from '../../../../contexts/FormatterContext';
+import { findLimitError } from '../../../../domain/pricingLimits';
 
 /**
  * Returns `checkLimits(pricing, onError)`, which is true when `pricing` is within the

@@ -2,14 +2,14 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { useFormatter } from '../../../contexts/FormatterContext';
-import { upsertLineItem } from '../../../domain/lineItems';
+import { useFormatter } from '../../../../contexts/FormatterContext';
+import { upsertLineItem } from '../../../../domain/lineItems';
 import {
   createLineItemSchema,
   toLineItem,
   toLineItemFormValues,
-} from '../../../domain/schemas/lineItemSchema';
-import { selectDraftCurrency } from '../../../store/selectors/itemSelectors';
+} from '../../../../domain/schemas/lineItemSchema';
+import { selectDraftCurrency } from '../../../../store/selectors/itemSelectors';
 import { usePricingEditor } from './usePricingEditor';
 
 /** Returns `{ form, saveLineItem }`. The form resets when it is given another `lineItem`. */

@@ -1,13 +1,13 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showSuccessToast } from '../../../components/feedback/toasts';
+import { showSuccessToast } from '../../../../components/feedback/toasts';
 import {
   findLineItemIndex,
   insertLineItems,
   removeLineItem,
-} from '../../../domain/lineItems';
-import { removeSection, restoreSection } from '../../../domain/sections';
-import { useDraftField } from './useDraftField';
+} from '../../../../domain/lineItems';
+import { removeSection, restoreSection } from '../../../../domain/sections';
+import { useDraftField } from '../useDraftField';
 import { usePricingEditor } from './usePricingEditor';
 
 /** Returns `{ deleteLineItem(id), deleteSection(id) }`. Each offers Undo while the caller is mounted. */

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { createSuggestionSearch } from '../../../domain/library';
+import { createSuggestionSearch } from '../../../../domain/library';
 
 /** Returns those of a library list's `records` that are offered for `query`. */
 export function useSuggestions(listName, records, query) {
