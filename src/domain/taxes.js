@@ -2,12 +2,12 @@ import Big from 'big.js';
 import { allocateAmount, roundToMinorUnits } from './money';
 import { groupBy, sumBy } from './objects';
 
-/** Returns the line's first and second tax rate as canonical decimal strings. */
+/** Returns the line's two tax rates as canonical decimal strings. A rate's six digits survive Number. */
 export function getLineTaxRates(lineItem, proposal) {
   return [
     lineItem.taxRate ?? proposal.taxRate,
     lineItem.secondTaxRate ?? proposal.secondTaxRate ?? '0',
-  ].map(rate => Big(rate).toFixed());
+  ].map(rate => String(Number(rate)));
 }
 
 function groupLinesByRates(pricedLines, proposal) {

@@ -3,7 +3,7 @@ import { formatDecimalInput } from '../decimalInput';
 import { MAX_AMOUNT, MAX_TEXT_LENGTHS } from '../limits';
 import { getLineTaxMode, TAX_MODES } from '../lineTaxMode';
 import { toMajorUnits, toMinorUnits } from '../money';
-import { calculateLineGross, calculateLineNet } from '../totals';
+import { calculateLineTotal } from '../totals';
 import {
   createMoneySchema,
   createPercentSchema,
@@ -101,6 +101,6 @@ export function calculateTypedLineTotal(texts, currency, formatter) {
   const schema = createAmountsSchema(formatter, currency);
   if (!schema.isValidSync(texts)) return null;
   const amounts = toLineAmounts(schema.cast(texts), currency);
-  const gross = calculateLineGross(amounts);
-  return gross > MAX_AMOUNT ? null : { gross, net: calculateLineNet(amounts) };
+  const lineTotal = calculateLineTotal(amounts);
+  return lineTotal.gross > MAX_AMOUNT ? null : lineTotal;
 }
