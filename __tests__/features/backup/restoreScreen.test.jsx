@@ -112,6 +112,16 @@ test('says that nothing was lost when a restore fails', async () => {
   expect(await screen.findByText(/nothing was lost/)).toBeOnTheScreen();
 });
 
+test('shows the figures of the restored data on the history', async () => {
+  await chooseFile(await openRestoreWithProposal());
+
+  await confirmRestore();
+
+  expect(
+    await screen.findByRole('button', { name: /^Insights, .*Win rate/ }),
+  ).toBeOnTheScreen();
+});
+
 test('undoes a restore', async () => {
   await chooseFile(await openRestoreWithProposal());
   await confirmRestore();

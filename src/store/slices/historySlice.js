@@ -40,7 +40,7 @@ export const loadRemainingSummaries = createThunk(
  * The pages hold the summaries as they were read. A write puts its summary, or
  * null for a deletion, in `changesById`, so it costs the same at any history size.
  */
-const INITIAL_STATE = {
+const initialState = {
   firstPage: [],
   backgroundPages: [],
   nextCursor: null,
@@ -51,14 +51,16 @@ const INITIAL_STATE = {
 
 const historySlice = createSlice({
   name: 'history',
-  initialState: INITIAL_STATE,
+  initialState,
   reducers: {},
   extraReducers: builder => {
     builder
       .addCase(appDataLoaded, (_state, { payload: { summaryPage } }) => ({
-        ...INITIAL_STATE,
+        ...initialState,
         firstPage: summaryPage.summaries,
         nextCursor: summaryPage.nextCursor,
+        // A new object, so that `selectHistoryChanges` reports a restore.
+        changesById: {},
         summaryCount: summaryPage.summaries.length,
       }))
       .addCase(loadSummaryPage.pending, state => {
@@ -127,7 +129,7 @@ export const selectHasPageFailed = state => state.history.hasPageFailed;
 const selectBackgroundPages = state =>
   selectHasAllSummaries(state)
     ? state.history.backgroundPages
-    : INITIAL_STATE.backgroundPages;
+    : initialState.backgroundPages;
 
 const selectStoredSummaries = createSelector(
   [state => state.history.firstPage, selectBackgroundPages],
