@@ -63,6 +63,20 @@ describe('numbering', () => {
     expect(screen.getByText(/already used are skipped/)).toBeOnTheScreen();
   });
 
+  test('counts a proposal that was created since launch', async () => {
+    await openSettings();
+    await pressButton('Back');
+    await pressButton('New proposal');
+    await pressButton('Next');
+    await screen.findByLabelText('Client name');
+    await pressButton('Close');
+    await pressButton('Settings');
+
+    await pressButton('Next number, PR-0003');
+
+    expect(screen.getByLabelText('Next number')).toHaveDisplayValue('3');
+  });
+
   test('saves the prefix and the next number', async () => {
     await openSettings();
     await pressButton('Prefix, PR-');

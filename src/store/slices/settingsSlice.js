@@ -1,8 +1,16 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { findAvailableNumber } from '../../database/repositories/numberRepository';
-import { updateSettings } from '../../database/repositories/settingsRepository';
+import {
+  getSettings,
+  updateSettings,
+} from '../../database/repositories/settingsRepository';
 import { appDataLoaded } from '../actions';
 import { createTransactionThunk } from '../createThunk';
+
+export const loadSettings = createTransactionThunk(
+  'settings/load',
+  getSettings,
+);
 
 /** Takes the changed settings. */
 export const saveSettings = createTransactionThunk(
@@ -10,7 +18,7 @@ export const saveSettings = createTransactionThunk(
   updateSettings,
 );
 
-/** Takes `{ numberPrefix, nextNumber }` and returns the `{ number }` that would really be issued. */
+/** Takes `{ numberPrefix, nextNumber }` and returns the `{ number, sequenceNumber }` that would be issued. */
 export const previewNextNumber = createTransactionThunk(
   'settings/previewNextNumber',
   findAvailableNumber,
@@ -18,7 +26,7 @@ export const previewNextNumber = createTransactionThunk(
 
 const settingsSlice = createSlice({
   name: 'settings',
-  // What the app shows with until the database has been read.
+  // These apply until the database has been read.
   initialState: {
     language: null,
     dateFormat: 'PP',
@@ -29,6 +37,7 @@ const settingsSlice = createSlice({
   extraReducers: builder => {
     builder
       .addCase(appDataLoaded, (_state, { payload }) => payload.settings)
+      .addCase(loadSettings.fulfilled, (_state, { payload }) => payload)
       .addCase(saveSettings.fulfilled, (_state, { payload }) => payload);
   },
 });

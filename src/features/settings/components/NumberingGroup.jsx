@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import ListGroup from '../../../components/layout/ListGroup';
 import ListRow from '../../../components/layout/ListRow';
-import { selectSettings } from '../../../store/slices/settingsSlice';
+import { useThunkQuery } from '../../../hooks/useThunkQuery';
+import {
+  loadSettings,
+  selectSettings,
+} from '../../../store/slices/settingsSlice';
 import { useAvailableNumber } from '../hooks/useAvailableNumber';
 import NumberingSheet from './NumberingSheet';
 
@@ -14,6 +18,8 @@ export default function NumberingGroup() {
   const settings = useSelector(selectSettings);
   const availableNumber = useAvailableNumber(settings);
   const [isEditing, setIsEditing] = useState(false);
+  // Issuing a number advances `nextNumber` in the database, but not in the slice.
+  useThunkQuery(loadSettings);
 
   return (
     <>
