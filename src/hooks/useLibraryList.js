@@ -8,7 +8,7 @@ import {
 const PAGE_SIZE = 500;
 
 /**
- * Returns `{ records, isComplete, hasFailed, retryLoading }` for 'clients',
+ * Returns `{ records, isComplete, hasFailed, retry }` for 'clients',
  * 'lineItems' or 'templates'. The records arrive page by page, so that input
  * and autosave get between the pages of a long list.
  */
@@ -31,6 +31,6 @@ export function useLibraryList(listName) {
     records,
     isComplete,
     hasFailed,
-    retryLoading: () => setHasFailed(false),
+    retry: () => setHasFailed(false),
   };
 }

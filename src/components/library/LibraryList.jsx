@@ -33,7 +33,7 @@ export default function LibraryList({ listName, list, ...cardListProps }) {
         <ErrorState
           title={t('library.loadFailed.title')}
           message={t('library.loadFailed.message')}
-          onRetry={list.retryLoading}
+          onRetry={list.retry}
         />
       </ScrollBody>
     );

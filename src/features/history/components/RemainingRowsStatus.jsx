@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import LoadingState from '../../../components/feedback/LoadingState';
-import Notice from '../../../components/feedback/Notice';
+import RetryNotice from '../../../components/feedback/RetryNotice';
 import {
   loadRemainingSummaries,
   selectHasPageFailed,
@@ -15,13 +15,9 @@ export default function RemainingRowsStatus() {
   if (!hasPageFailed) return <LoadingState />;
 
   return (
-    <Notice
-      tone="error"
+    <RetryNotice
       message={t('history.loadFailed')}
-      action={{
-        label: t('common.retry'),
-        onPress: () => dispatch(loadRemainingSummaries()),
-      }}
+      onRetry={() => dispatch(loadRemainingSummaries())}
     />
   );
 }

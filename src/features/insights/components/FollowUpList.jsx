@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/buttons/Button';
-import Notice from '../../../components/feedback/Notice';
+import RetryNotice from '../../../components/feedback/RetryNotice';
 import ListGroup from '../../../components/layout/ListGroup';
 import ListRow from '../../../components/layout/ListRow';
 import { useHistoryQuery } from '../../../hooks/useHistoryQuery';
@@ -27,10 +27,9 @@ export default function FollowUpList() {
 
   if (error) {
     return (
-      <Notice
-        tone="error"
+      <RetryNotice
         message={t('insights.followUp.loadFailed')}
-        action={{ label: t('common.retry'), onPress: retry }}
+        onRetry={retry}
       />
     );
   }

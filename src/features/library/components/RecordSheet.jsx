@@ -1,7 +1,6 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import IconButton from '../../../components/buttons/IconButton';
+import DeleteButton from '../../../components/buttons/DeleteButton';
 import { showSuccessToast } from '../../../components/feedback/toasts';
 import { useConfirmation } from '../../../components/feedback/useConfirmation';
 import FormSheet from '../../../components/layout/FormSheet';
@@ -61,14 +60,7 @@ export default function RecordSheet({
   return (
     <FormSheet
       form={form}
-      headerActions={
-        <IconButton
-          icon={Trash}
-          color="error"
-          label={t('common.delete')}
-          onPress={requestDelete}
-        />
-      }
+      headerActions={<DeleteButton onPress={requestDelete} />}
       summary={
         <AppText variant="caption" color="onSurfaceVariant" align="center">
           {t('library.proposalsUnchanged')}

@@ -1,7 +1,6 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import IconButton from '../../../components/buttons/IconButton';
+import DeleteButton from '../../../components/buttons/DeleteButton';
 import { showSuccessToast } from '../../../components/feedback/toasts';
 import { useConfirmation } from '../../../components/feedback/useConfirmation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -42,10 +41,7 @@ export default function DeleteProfileButton({ profile, onDeleted }) {
   });
 
   return (
-    <IconButton
-      icon={Trash}
-      color="error"
-      label={t('common.delete')}
+    <DeleteButton
       onPress={proposalCount > 0 ? showInUseDialog : requestDelete}
     />
   );

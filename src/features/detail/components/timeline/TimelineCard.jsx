@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Notice from '../../../../components/feedback/Notice';
+import RetryNotice from '../../../../components/feedback/RetryNotice';
 import Divider from '../../../../components/layout/Divider';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import { toCalendarDate } from '../../../../domain/dates';
@@ -34,10 +34,9 @@ export default function TimelineCard({ proposal, events, error, onRetry }) {
         ))}
       </View>
       {error && (
-        <Notice
-          tone="error"
+        <RetryNotice
           message={t('detail.timeline.loadFailed')}
-          action={{ label: t('common.retry'), onPress: onRetry }}
+          onRetry={onRetry}
         />
       )}
     </DetailCard>

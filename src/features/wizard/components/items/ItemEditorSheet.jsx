@@ -1,8 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../../../components/buttons/Button';
+import DeleteButton from '../../../../components/buttons/DeleteButton';
 import IconButton from '../../../../components/buttons/IconButton';
 import { showSuccessToast } from '../../../../components/feedback/toasts';
 import FormSheet from '../../../../components/layout/FormSheet';
@@ -86,12 +86,7 @@ export default function ItemEditorSheet({
               label={t('common.duplicate')}
               onPress={duplicateItem}
             />
-            <IconButton
-              icon={Trash}
-              color="error"
-              label={t('common.delete')}
-              onPress={deleteAndClose}
-            />
+            <DeleteButton onPress={deleteAndClose} />
           </>
         )
       }

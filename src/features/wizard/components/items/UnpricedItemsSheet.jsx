@@ -1,7 +1,6 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import IconButton from '../../../../components/buttons/IconButton';
+import DeleteButton from '../../../../components/buttons/DeleteButton';
 import FormSheet from '../../../../components/layout/FormSheet';
 import { useDoubleTapDetection } from '../../../../hooks/useDoubleTapDetection';
 import { useItemForm } from '../../hooks/items/useItemForm';
@@ -43,14 +42,7 @@ export default function UnpricedItemsSheet({
         itemCount: lineItems.length,
       })}
       form={form}
-      headerActions={
-        <IconButton
-          icon={Trash}
-          color="error"
-          label={t('common.delete')}
-          onPress={deleteAndContinue}
-        />
-      }
+      headerActions={<DeleteButton onPress={deleteAndContinue} />}
       summary={<LineTotal />}
       submitLabel={isLast ? t('common.done') : t('items.unpriced.next')}
       onSubmit={saveAndContinue}

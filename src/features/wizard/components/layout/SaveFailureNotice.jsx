@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import Notice from '../../../../components/feedback/Notice';
+import RetryNotice from '../../../../components/feedback/RetryNotice';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import {
   saveDraft,
@@ -14,11 +14,5 @@ export default function SaveFailureNotice() {
   const [retrySave] = useAsyncAction(() => dispatch(saveDraft()).unwrap());
   if (!hasSaveFailed) return null;
 
-  return (
-    <Notice
-      tone="error"
-      message={t('wizard.saveFailed')}
-      action={{ label: t('common.retry'), onPress: () => retrySave() }}
-    />
-  );
+  return <RetryNotice message={t('wizard.saveFailed')} onRetry={retrySave} />;
 }

@@ -1,7 +1,7 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Notice from '../../../../components/feedback/Notice';
+import RetryNotice from '../../../../components/feedback/RetryNotice';
 import ListGroup from '../../../../components/layout/ListGroup';
 import ListRow from '../../../../components/layout/ListRow';
 import { useLibraryList } from '../../../../hooks/useLibraryList';
@@ -27,7 +27,7 @@ export default function TemplatePicker({
   onSelect,
 }) {
   const { t } = useTranslation();
-  const { records, hasFailed, retryLoading } = useLibraryList('templates');
+  const { records, hasFailed, retry } = useLibraryList('templates');
   const [isSheetOpen, setIsSheetOpen] = useState(isInitiallyOpen);
 
   return (
@@ -49,10 +49,9 @@ export default function TemplatePicker({
         />
       </ListGroup>
       {hasFailed && (
-        <Notice
-          tone="error"
+        <RetryNotice
           message={t('templates.picker.loadFailed')}
-          action={{ label: t('common.retry'), onPress: retryLoading }}
+          onRetry={retry}
         />
       )}
       {isSheetOpen && (
