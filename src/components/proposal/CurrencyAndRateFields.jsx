@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../contexts/FormatterContext';
 import CurrencyField from '../forms/CurrencyField';
-import DecimalField from '../forms/DecimalField';
+import PercentField from '../forms/PercentField';
 
 export default function CurrencyAndRateFields({ control }) {
   const { t } = useTranslation();
-  const { percentInputFormat } = useFormatter();
   return (
     <>
       <CurrencyField
@@ -13,12 +11,10 @@ export default function CurrencyAndRateFields({ control }) {
         name="currency"
         label={t('profiles.tax.currency')}
       />
-      <DecimalField
+      <PercentField
         control={control}
         name="taxRate"
         label={t('profiles.tax.rate')}
-        inputFormat={percentInputFormat}
-        suffix="%"
         isLast
       />
     </>

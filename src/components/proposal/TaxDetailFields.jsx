@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../contexts/FormatterContext';
-import DecimalField from '../forms/DecimalField';
+import PercentField from '../forms/PercentField';
 import SwitchField from '../forms/SwitchField';
 import TextField from '../forms/TextField';
 
 /** The inputs for TAX_DETAIL_FIELDS. */
 export default function TaxDetailFields({ control }) {
   const { t } = useTranslation();
-  const { percentInputFormat } = useFormatter();
   return (
     <>
       <TextField
@@ -25,13 +23,11 @@ export default function TaxDetailFields({ control }) {
         type="name"
         isOptional
       />
-      <DecimalField
+      <PercentField
         control={control}
         name="secondTaxRate"
         label={t('profiles.tax.secondRate')}
         hint={t('profiles.tax.secondRateHint')}
-        inputFormat={percentInputFormat}
-        suffix="%"
         isOptional
       />
       <SwitchField

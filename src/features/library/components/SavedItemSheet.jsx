@@ -2,8 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import BillingPeriodField from '../../../components/forms/BillingPeriodField';
-import DecimalField from '../../../components/forms/DecimalField';
 import FieldRow from '../../../components/forms/FieldRow';
+import MoneyField from '../../../components/forms/MoneyField';
 import TextField from '../../../components/forms/TextField';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { toMinorUnits } from '../../../domain/money';
@@ -47,7 +47,7 @@ export default function SavedItemSheet({ record, onClose }) {
     >
       <TextField name="description" label={t('items.fields.description')} />
       <FieldRow>
-        <DecimalField
+        <MoneyField
           name="unitPrice"
           label={t('items.fields.unitPrice')}
           hint={
@@ -55,8 +55,7 @@ export default function SavedItemSheet({ record, onClose }) {
               ? t('library.lineItems.includesTax')
               : undefined
           }
-          prefix={formatter.getCurrencySymbol(currency)}
-          inputFormat={formatter.getMoneyInputFormat(currency)}
+          currency={currency}
         />
         <TextField
           name="unit"

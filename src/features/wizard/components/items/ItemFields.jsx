@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import DecimalField from '../../../../components/forms/DecimalField';
 import FieldRow from '../../../../components/forms/FieldRow';
+import MoneyField from '../../../../components/forms/MoneyField';
+import PercentField from '../../../../components/forms/PercentField';
 import TextField from '../../../../components/forms/TextField';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import { formatDecimalInput } from '../../../../domain/decimalInput';
@@ -63,22 +65,19 @@ export default function ItemFields({ lineItem, priceInputProps }) {
         />
       </FieldRow>
       <FieldRow>
-        <DecimalField
+        <MoneyField
           ref={unitPriceRef}
           name="unitPrice"
           label={t('items.fields.unitPrice')}
           placeholder={formatDecimalInput('0', moneyInputFormat)}
-          prefix={formatter.getCurrencySymbol(currency)}
-          inputFormat={moneyInputFormat}
+          currency={currency}
           onFocus={clearSearch}
           {...priceInputProps}
         />
-        <DecimalField
+        <PercentField
           isLast
           name="discountPct"
           label={t('labels.discount')}
-          suffix="%"
-          inputFormat={formatter.percentInputFormat}
           onFocus={clearSearch}
         />
       </FieldRow>

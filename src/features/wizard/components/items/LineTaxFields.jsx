@@ -2,8 +2,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import ChoiceField from '../../../../components/forms/ChoiceField';
-import DecimalField from '../../../../components/forms/DecimalField';
 import FieldRow from '../../../../components/forms/FieldRow';
+import PercentField from '../../../../components/forms/PercentField';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import { formatDecimalInput } from '../../../../domain/decimalInput';
 import { getLineTaxMode, TAX_MODES } from '../../../../domain/lineTaxMode';
@@ -31,17 +31,15 @@ export default function LineTaxFields({ lineItem }) {
       />
       {taxMode === TAX_MODES.CUSTOM && (
         <FieldRow>
-          <DecimalField
+          <PercentField
             autoFocus={getLineTaxMode(lineItem) !== TAX_MODES.CUSTOM}
             isLast={!hasSecondTax}
             name="taxRate"
             label={t('items.fields.taxRate')}
             placeholder={formatDecimalInput(taxRate, percentInputFormat)}
-            suffix="%"
-            inputFormat={percentInputFormat}
           />
           {hasSecondTax && (
-            <DecimalField
+            <PercentField
               isLast
               name="secondTaxRate"
               label={t('items.fields.secondTaxRate')}
@@ -49,8 +47,6 @@ export default function LineTaxFields({ lineItem }) {
                 secondTaxRate,
                 percentInputFormat,
               )}
-              suffix="%"
-              inputFormat={percentInputFormat}
             />
           )}
         </FieldRow>

@@ -2,11 +2,14 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import MoreOptions from '../../../../components/forms/MoreOptions';
 import FormSheet from '../../../../components/layout/FormSheet';
-import TaxFields from '../../../../components/proposal/TaxFields';
+import CurrencyAndRateFields from '../../../../components/proposal/CurrencyAndRateFields';
+import TaxDetailFields from '../../../../components/proposal/TaxDetailFields';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import {
   createTaxSchema,
+  TAX_DETAIL_FIELDS,
   toTaxFormValues,
 } from '../../../../domain/schemas/taxSchema';
 import { changeDraft, selectDraft } from '../../../../store/slices/draftSlice';
@@ -37,7 +40,13 @@ export default function TaxSheet({ onClose }) {
       onSubmit={saveTaxFields}
       onClose={onClose}
     >
-      <TaxFields control={form.control} />
+      <CurrencyAndRateFields />
+      <MoreOptions
+        fieldNames={TAX_DETAIL_FIELDS}
+        summary={t('profiles.tax.moreSummary')}
+      >
+        <TaxDetailFields />
+      </MoreOptions>
     </FormSheet>
   );
 }

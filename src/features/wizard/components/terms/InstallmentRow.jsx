@@ -2,10 +2,9 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import IconButton from '../../../../components/buttons/IconButton';
-import DecimalField from '../../../../components/forms/DecimalField';
+import PercentField from '../../../../components/forms/PercentField';
 import TextField from '../../../../components/forms/TextField';
 import AmountText from '../../../../components/text/AmountText';
-import { useFormatter } from '../../../../contexts/FormatterContext';
 import { SPACING } from '../../../../theme/metrics';
 
 // In points at the default text size. The second fits "33.333 %".
@@ -21,7 +20,6 @@ export default function InstallmentRow({
   onRemove,
 }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
   const number = index + 1;
 
@@ -37,13 +35,11 @@ export default function InstallmentRow({
           />
         </View>
         <View style={{ width: PERCENT_WIDTH * fontScale }}>
-          <DecimalField
+          <PercentField
             control={control}
             name={`installments.${index}.percent`}
             label={t('wizard.schedule.percent')}
             aria-label={t('wizard.schedule.percentLabel', { number })}
-            inputFormat={formatter.percentInputFormat}
-            suffix="%"
             onChangeText={onChange}
           />
         </View>
