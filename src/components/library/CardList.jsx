@@ -1,6 +1,6 @@
-import { View } from 'react-native';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/metrics';
+import CardSegment from '../layout/CardSegment';
 import Divider from '../layout/Divider';
 import RecyclerList from '../layout/RecyclerList';
 import SectionLabel from '../layout/SectionLabel';
@@ -15,19 +15,15 @@ export default function CardList({
   renderRow,
   bottomPadding,
 }) {
-  const styles = useStyles();
-
   const renderItem = ({ item, index }) => (
-    <View
-      style={[
-        styles.row,
-        index === 0 && styles.firstRow,
-        index === records.length - 1 && styles.lastRow,
-      ]}
+    <CardSegment
+      isFirst={index === 0}
+      isLast={index === records.length - 1}
+      style={styles.row}
     >
       {index > 0 && <Divider />}
       {renderRow(item)}
-    </View>
+    </CardSegment>
   );
 
   return (
@@ -42,23 +38,7 @@ export default function CardList({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   title: { paddingBottom: SPACING.sm },
-  row: {
-    paddingHorizontal: SPACING.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-}));
+  row: { paddingHorizontal: SPACING.lg },
+});

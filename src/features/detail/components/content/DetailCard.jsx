@@ -1,18 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Card from '../../../../components/layout/Card';
-import IconTile from '../../../../components/layout/IconTile';
-import AppText from '../../../../components/text/AppText';
 import { SPACING } from '../../../../theme/metrics';
+import CardHeading from './CardHeading';
 
-export default function DetailCard({ icon, title, style, children }) {
+export default function DetailCard({ icon, title, children }) {
   return (
-    <Card style={[styles.card, style]}>
-      <View style={styles.heading}>
-        <IconTile icon={icon} />
-        <AppText role="heading" variant="heading" style={styles.title}>
-          {title}
-        </AppText>
-      </View>
+    <Card style={styles.card}>
+      <CardHeading icon={icon} title={title} />
       {children}
     </Card>
   );
@@ -20,6 +14,4 @@ export default function DetailCard({ icon, title, style, children }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
 });

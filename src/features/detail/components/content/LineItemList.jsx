@@ -4,15 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../../components/buttons/Button';
-import Card from '../../../../components/layout/Card';
+import CardSegment from '../../../../components/layout/CardSegment';
 import Divider from '../../../../components/layout/Divider';
 import RecyclerList from '../../../../components/layout/RecyclerList';
 import { useContentPadding } from '../../../../components/layout/useContentPadding';
 import TotalsSummary from '../../../../components/proposal/TotalsSummary';
 import AppText from '../../../../components/text/AppText';
 import { SPACING } from '../../../../theme/metrics';
-import DetailCard from './DetailCard';
-import LineItemRow from './LineItemRow';
+import CardHeading from './CardHeading';
+import LineItemSegment from './LineItemSegment';
 
 // Keeps the totals and the cards below them within reach on a long proposal.
 const COLLAPSED_LINE_COUNT = 12;
@@ -38,7 +38,7 @@ export default function LineItemList({
     const startsSection =
       lineItem.sectionId !== lineItems[index - 1]?.sectionId;
     return (
-      <LineItemRow
+      <LineItemSegment
         lineItem={lineItem}
         section={
           startsSection && sections.find(({ id }) => id === lineItem.sectionId)
@@ -59,22 +59,19 @@ export default function LineItemList({
       ListHeaderComponent={
         <View style={styles.cards}>
           {header}
-          <DetailCard
-            icon={List}
-            title={t('detail.items.title')}
-            style={styles.topSegment}
-          >
+          <CardSegment isFirst style={styles.topSegment}>
+            <CardHeading icon={List} title={t('detail.items.title')} />
             {lineItems.length === 0 && (
               <AppText color="onSurfaceVariant">
                 {t('proposal.missing.lineItems')}
               </AppText>
             )}
-          </DetailCard>
+          </CardSegment>
         </View>
       }
       ListFooterComponent={
         <View style={styles.cards}>
-          <Card style={styles.bottomSegment}>
+          <CardSegment isLast style={styles.bottomSegment}>
             <Divider />
             {isCollapsed && (
               <Button
@@ -93,7 +90,7 @@ export default function LineItemList({
                 {taxNote}
               </AppText>
             )}
-          </Card>
+          </CardSegment>
           {children}
         </View>
       }
@@ -104,16 +101,9 @@ export default function LineItemList({
 const styles = StyleSheet.create({
   cards: { gap: SPACING.md },
   topSegment: {
-    paddingBottom: SPACING.md,
-    borderBottomWidth: 0,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-  },
-  bottomSegment: {
     gap: SPACING.md,
-    paddingTop: 0,
-    borderTopWidth: 0,
-    borderTopLeftRadius: 0,
-    borderTopRightRadius: 0,
+    padding: SPACING.lg,
+    paddingBottom: SPACING.md,
   },
+  bottomSegment: { gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
 });

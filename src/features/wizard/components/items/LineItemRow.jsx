@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { useSelector } from 'react-redux';
 import AppPressable from '../../../../components/buttons/AppPressable';
+import CardSegment from '../../../../components/layout/CardSegment';
 import LineItemSummary from '../../../../components/proposal/LineItemSummary';
 import { useLineItemTexts } from '../../../../components/proposal/useLineItemTexts';
 import Icon from '../../../../components/text/Icon';
@@ -42,13 +43,10 @@ function LineItemRow({
   }
 
   return (
-    <View
-      style={[
-        styles.row,
-        isFirst && styles.first,
-        isLast && styles.last,
-        isDragged && styles.dragged,
-      ]}
+    <CardSegment
+      isFirst={isFirst}
+      isLast={isLast}
+      style={[styles.row, isDragged && styles.dragged]}
     >
       <Pressable
         aria-hidden
@@ -76,31 +74,15 @@ function LineItemRow({
         <LineItemSummary lineItem={lineItem} currency={currency} />
       </AppPressable>
       {!isLast && !isDragged && <View style={styles.divider} />}
-    </View>
+    </CardSegment>
   );
 }
 
 export default memo(LineItemRow);
 
-// The rows of a section join into one card. Dragging must not change a row's height.
+// Dragging must not change a row's height.
 const useStyles = createThemedStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-  first: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
+  row: { flexDirection: 'row' },
   dragged: {
     borderRadius: RADIUS.card,
     boxShadow: `0 4px 16px ${colors.shadow}`,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Card from '../../../../components/layout/Card';
+import CardSegment from '../../../../components/layout/CardSegment';
 import Divider from '../../../../components/layout/Divider';
 import SectionLabel from '../../../../components/layout/SectionLabel';
 import LineItemSummary from '../../../../components/proposal/LineItemSummary';
@@ -8,8 +8,8 @@ import { useLabels } from '../../../../components/proposal/useLabels';
 import { isRecurringOnly } from '../../../../domain/totals';
 import { SPACING } from '../../../../theme/metrics';
 
-/** One segment of the items card. `section` is given for the first line of a section. */
-export default function LineItemRow({
+/** `section` is given for the first line of a section. */
+export default function LineItemSegment({
   lineItem,
   section,
   isSelected,
@@ -19,7 +19,7 @@ export default function LineItemRow({
   const labels = useLabels();
   const { currency } = proposal;
   return (
-    <Card style={styles.segment}>
+    <CardSegment style={styles.segment}>
       <Divider />
       {section && (
         <SectionLabel
@@ -41,17 +41,12 @@ export default function LineItemRow({
           <StructuredText isSecondary text={lineItem.details} />
         )}
       </View>
-    </Card>
+    </CardSegment>
   );
 }
 
 const styles = StyleSheet.create({
-  segment: {
-    paddingVertical: 0,
-    borderTopWidth: 0,
-    borderBottomWidth: 0,
-    borderRadius: 0,
-  },
+  segment: { paddingHorizontal: SPACING.lg },
   section: { paddingTop: SPACING.md, paddingHorizontal: 0 },
   line: { gap: SPACING.xs, paddingVertical: SPACING.md },
 });
