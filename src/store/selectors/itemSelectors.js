@@ -15,8 +15,6 @@ const selectLineItemsById = createSelector(
   lineItems => new Map(lineItems.map(lineItem => [lineItem.id, lineItem])),
 );
 
-export const selectDraftCurrency = state => selectDraft(state).currency;
-export const selectSections = state => selectDraft(state).sections;
 export const selectLineItemCount = state => selectLineItems(state).length;
 export const selectIsRecurringOnly = state =>
   isRecurringOnly(selectDraftTotals(state));
@@ -36,7 +34,7 @@ export function selectLineItem(state, lineItemId) {
 }
 
 export function selectSection(state, sectionId) {
-  return selectSections(state).find(({ id }) => id === sectionId);
+  return selectDraft(state).sections.find(({ id }) => id === sectionId);
 }
 
 export function selectSectionSubtotal(state, sectionId) {

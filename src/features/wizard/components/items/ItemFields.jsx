@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import DecimalField from '../../../../components/forms/DecimalField';
 import FieldRow from '../../../../components/forms/FieldRow';
 import MoneyField from '../../../../components/forms/MoneyField';
@@ -8,7 +7,7 @@ import PercentField from '../../../../components/forms/PercentField';
 import TextField from '../../../../components/forms/TextField';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import { formatDecimalInput } from '../../../../domain/decimalInput';
-import { selectDraftCurrency } from '../../../../store/selectors/itemSelectors';
+import { useDraftField } from '../../hooks/useDraftField';
 import ItemSuggestions from '../library/ItemSuggestions';
 import ItemOptions from './ItemOptions';
 
@@ -16,7 +15,7 @@ import ItemOptions from './ItemOptions';
 export default function ItemFields({ lineItem, priceInputProps }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const currency = useSelector(selectDraftCurrency);
+  const currency = useDraftField('currency');
   const descriptionRef = useRef(null);
   const quantityRef = useRef(null);
   const unitPriceRef = useRef(null);

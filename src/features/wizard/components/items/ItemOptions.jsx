@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import BillingPeriodField from '../../../../components/forms/BillingPeriodField';
 import MoreOptions from '../../../../components/forms/MoreOptions';
 import SelectField from '../../../../components/forms/SelectField';
 import SwitchField from '../../../../components/forms/SwitchField';
 import TextField from '../../../../components/forms/TextField';
-import { selectSections } from '../../../../store/selectors/itemSelectors';
+import { useDraftField } from '../../hooks/useDraftField';
 import LineTaxFields from './LineTaxFields';
 
 const OPTION_FIELDS = [
@@ -19,7 +18,7 @@ const OPTION_FIELDS = [
 /** The item form's "More options", which start expanded when `lineItem` uses one. */
 export default function ItemOptions({ ref, lineItem }) {
   const { t } = useTranslation();
-  const sections = useSelector(selectSections);
+  const sections = useDraftField('sections');
   const hasSections = sections.length > 0;
 
   return (

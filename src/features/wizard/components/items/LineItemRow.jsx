@@ -9,12 +9,10 @@ import CardSegment from '../../../../components/layout/CardSegment';
 import LineItemSummary from '../../../../components/proposal/LineItemSummary';
 import { useLineItemTexts } from '../../../../components/proposal/useLineItemTexts';
 import Icon from '../../../../components/text/Icon';
-import {
-  selectDraftCurrency,
-  selectLineItem,
-} from '../../../../store/selectors/itemSelectors';
+import { selectLineItem } from '../../../../store/selectors/itemSelectors';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../../../../theme/metrics';
+import { useDraftField } from '../../hooks/useDraftField';
 import { SHEET_NAMES } from './sheetNames';
 
 const OFFSETS_BY_ACTION = { moveUp: -1, moveDown: 1 };
@@ -32,7 +30,7 @@ function LineItemRow({
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const lineItem = useSelector(state => selectLineItem(state, lineItemId));
-  const currency = useSelector(selectDraftCurrency);
+  const currency = useDraftField('currency');
   const { calculation, discount, note, amount } = useLineItemTexts(
     lineItem,
     currency,

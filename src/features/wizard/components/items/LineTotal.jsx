@@ -1,15 +1,14 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { useLabels } from '../../../../components/proposal/useLabels';
 import AmountText from '../../../../components/text/AmountText';
 import AppText from '../../../../components/text/AppText';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import { calculateTypedLineTotal } from '../../../../domain/schemas/lineItemSchema';
-import { selectDraftCurrency } from '../../../../store/selectors/itemSelectors';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../../theme/metrics';
+import { useDraftField } from '../../hooks/useDraftField';
 
 /** The amount of the line in the enclosing item form, as it is typed. */
 export default function LineTotal() {
@@ -17,7 +16,7 @@ export default function LineTotal() {
   const styles = useStyles();
   const formatter = useFormatter();
   const labels = useLabels();
-  const currency = useSelector(selectDraftCurrency);
+  const currency = useDraftField('currency');
   const [quantity, unitPrice, discountPct, billingPeriod] = useWatch({
     name: ['quantity', 'unitPrice', 'discountPct', 'billingPeriod'],
   });

@@ -4,12 +4,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import ActionSheet from '../../../../components/layout/ActionSheet';
 import { useServices } from '../../../../contexts/ServicesContext';
 import { moveSection } from '../../../../domain/sections';
-import { selectSections } from '../../../../store/selectors/itemSelectors';
 import { usePricingEditor } from '../../hooks/items/usePricingEditor';
+import { useDraftField } from '../../hooks/useDraftField';
 import { SHEET_NAMES } from './sheetNames';
 
 export default function SectionMenuSheet({
@@ -22,7 +21,7 @@ export default function SectionMenuSheet({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { updatePricing } = usePricingEditor();
-  const sections = useSelector(selectSections);
+  const sections = useDraftField('sections');
 
   function moveByOffset(offset) {
     updatePricing(pricing => moveSection(pricing, section.id, offset));

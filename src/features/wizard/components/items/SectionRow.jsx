@@ -8,12 +8,12 @@ import AppText from '../../../../components/text/AppText';
 import Icon from '../../../../components/text/Icon';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import {
-  selectDraftCurrency,
   selectSection,
   selectSectionSubtotal,
 } from '../../../../store/selectors/itemSelectors';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../../theme/metrics';
+import { useDraftField } from '../../hooks/useDraftField';
 import { SHEET_NAMES } from './sheetNames';
 
 function SectionRow({ sectionId, isEmpty, onAddItem, onOpenSheet }) {
@@ -24,7 +24,7 @@ function SectionRow({ sectionId, isEmpty, onAddItem, onOpenSheet }) {
   const subtotal = useSelector(state =>
     selectSectionSubtotal(state, sectionId),
   );
-  const currency = useSelector(selectDraftCurrency);
+  const currency = useDraftField('currency');
   const subtotalText = formatter.formatMoney(subtotal, currency);
 
   return (

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
-import { useSelector } from 'react-redux';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import { upsertLineItem } from '../../../../domain/lineItems';
 import {
@@ -9,13 +8,13 @@ import {
   toLineItem,
   toLineItemFormValues,
 } from '../../../../domain/schemas/lineItemSchema';
-import { selectDraftCurrency } from '../../../../store/selectors/itemSelectors';
+import { useDraftField } from '../useDraftField';
 import { usePricingEditor } from './usePricingEditor';
 
 /** Returns `{ form, saveLineItem }`. The form resets when it is given another `lineItem`. */
 export function useItemForm(lineItem) {
   const formatter = useFormatter();
-  const currency = useSelector(selectDraftCurrency);
+  const currency = useDraftField('currency');
   const { updatePricing } = usePricingEditor();
   const initialValues = useMemo(
     () => toLineItemFormValues(lineItem, currency, formatter),
