@@ -3,7 +3,7 @@ import { moveElement } from './objects';
 
 // Each edit takes a proposal's pricing fields and returns the fields that change.
 
-export function findSectionIndex({ sections }, sectionId) {
+function findSectionIndex({ sections }, sectionId) {
   return sections.findIndex(({ id }) => id === sectionId);
 }
 

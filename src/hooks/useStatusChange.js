@@ -15,7 +15,7 @@ export function useStatusChange(proposalId, onChanged) {
     await dispatch(
       changeProposalStatus({ proposalId, status, selectedLineItemIds }),
     ).unwrap();
-    onChanged?.();
+    onChanged();
     haptics.notifySuccess();
     AccessibilityInfo.announceForAccessibility(
       t(`detail.statusChanged.${status}`),

@@ -9,10 +9,8 @@ import AppPressable from './AppPressable';
 export default function Chip({
   label,
   count,
-  icon,
   trailingIcon,
   isSelected,
-  style,
   ...pressableProps
 }) {
   const styles = useStyles();
@@ -23,11 +21,10 @@ export default function Chip({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={hasCount ? `${label}, ${count}` : label}
       aria-checked={isSelected}
-      style={[styles.target, style]}
+      style={styles.target}
       {...pressableProps}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon icon={icon} size="sm" color={color} />}
         <AppText variant="label" color={color} style={styles.label}>
           {label}
         </AppText>

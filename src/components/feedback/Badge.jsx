@@ -4,13 +4,11 @@ import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import AppText from '../text/AppText';
 
-export default function Badge({ label, tone = 'accent', style }) {
+export default function Badge({ label, tone = 'accent' }) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
-    <View
-      style={[styles.badge, { backgroundColor: colors[background] }, style]}
-    >
+    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />
       <AppText variant="badge" color={foreground} style={styles.label}>
         {label}

@@ -3,11 +3,11 @@ import ChipGroup from '../buttons/ChipGroup';
 import Field from './Field';
 import { useValidationMessage } from './useValidationMessage';
 
-export default function ChoiceField({ control, name, label, hint, options }) {
-  const { field, fieldState } = useController({ control, name });
+export default function ChoiceField({ name, label, options }) {
+  const { field, fieldState } = useController({ name });
   const errorMessage = useValidationMessage(fieldState.error);
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage}>
+    <Field label={label} errorMessage={errorMessage}>
       <ChipGroup
         label={label}
         options={options}

@@ -51,7 +51,6 @@ export default function TextField({
   formatOnBlur,
   onChangeText,
   onFocus,
-  onBlur,
   style,
   ...inputProps
 }) {
@@ -89,7 +88,6 @@ export default function TextField({
     if (formattedText !== text) handleChangeText(formattedText);
     setIsFocused(false);
     markTouched();
-    onBlur?.();
   }
 
   return (

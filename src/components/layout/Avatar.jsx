@@ -1,7 +1,7 @@
 import AppText from '../text/AppText';
 import Tile from './Tile';
 
-const TEXT_VARIANTS = { sm: 'badge', md: 'label', lg: 'heading', xl: 'title' };
+const TEXT_VARIANTS = { md: 'label', lg: 'heading', xl: 'title' };
 
 function getInitials(name) {
   return name

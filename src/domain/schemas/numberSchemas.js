@@ -59,11 +59,10 @@ export function createPercentSchema(formatter, rules) {
 }
 
 /** Casts to major units; `toMinorUnits` gives the stored amount. */
-export function createMoneySchema(formatter, currency, rules) {
+export function createMoneySchema(formatter, currency) {
   return createDecimalSchema({
     inputFormat: formatter.getMoneyInputFormat(currency),
     max: toMajorUnits(MAX_AMOUNT, currency),
     maxText: formatter.formatMoney(MAX_AMOUNT, currency),
-    ...rules,
   });
 }
