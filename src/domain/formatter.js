@@ -1,5 +1,6 @@
 import { getFractionDigits } from './currencies';
 import { formatCalendarDate } from './dateFormats';
+import { toCalendarDate } from './dates';
 import { PERCENT_FRACTION_DIGITS, QUANTITY_FRACTION_DIGITS } from './limits';
 
 /**
@@ -45,14 +46,30 @@ export function createFormatter({ locale, dateFormat, decimalSeparator }) {
       .trim();
   }
 
+  function formatDate(calendarDate, pattern = dateFormat) {
+    return formatCalendarDate(calendarDate, pattern, locale);
+  }
+
+  function formatTimestampDate(timestamp) {
+    return formatDate(toCalendarDate(timestamp));
+  }
+
+  function formatDateTime(timestamp) {
+    const time = new Date(timestamp).toLocaleTimeString(locale, {
+      hour: 'numeric',
+      minute: '2-digit',
+    });
+    return `${formatTimestampDate(timestamp)}, ${time}`;
+  }
+
   return {
-    locale,
     formatMoney,
     getCurrencySymbol,
     formatDecimal: decimal => decimalFormat.format(Number(decimal)),
     formatPercent: percent => percentFormat.format(Number(percent) / 100),
-    formatDate: (calendarDate, pattern = dateFormat) =>
-      formatCalendarDate(calendarDate, pattern, locale),
+    formatDate,
+    formatTimestampDate,
+    formatDateTime,
     quantityInputFormat: {
       decimalSeparator,
       maxFractionDigits: QUANTITY_FRACTION_DIGITS,

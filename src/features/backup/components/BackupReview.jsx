@@ -9,7 +9,6 @@ import Footnote from '../../../components/text/Footnote';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { useBackupRestoration } from '../hooks/useBackupRestoration';
 import { isDeviceEmpty } from '../utils/deviceState';
-import { formatTimestamp } from '../utils/timestampFormat';
 import BackupSummaryCard from './BackupSummaryCard';
 import CountComparison from './CountComparison';
 import TaskProgress from './TaskProgress';
@@ -42,7 +41,7 @@ export default function BackupReview({ backup, onCancel, onBack }) {
         <BackupSummaryCard
           icon={ArchiveRestore}
           label={t('backup.restore.backupDate')}
-          value={formatTimestamp(backup.createdAt, formatter)}
+          value={formatter.formatDateTime(backup.createdAt)}
           caption={t('backup.restore.checked')}
         />
         <CountComparison

@@ -6,7 +6,6 @@ import Footnote from '../../../components/text/Footnote';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { useThunkQuery } from '../../../hooks/useThunkQuery';
 import { loadRetainedBackups } from '../../../store/thunks/backupThunks';
-import { formatTimestamp } from '../utils/timestampFormat';
 
 export default function RetainedBackupList({ onSelect }) {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ export default function RetainedBackupList({ onSelect }) {
             key={file.fileName}
             icon={Undo2}
             title={t('backup.restore.undo.row')}
-            subtitle={formatTimestamp(file.createdAt, formatter)}
+            subtitle={formatter.formatDateTime(file.createdAt)}
             onPress={() => onSelect(file)}
           />
         ))}

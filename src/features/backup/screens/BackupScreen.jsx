@@ -7,7 +7,6 @@ import Notice from '../../../components/feedback/Notice';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import { useFormatter } from '../../../contexts/FormatterContext';
-import { toCalendarDate } from '../../../domain/dates';
 import { useThunkQuery } from '../../../hooks/useThunkQuery';
 import { selectSettings } from '../../../store/slices/settingsSlice';
 import { loadDataOverview } from '../../../store/thunks/backupThunks';
@@ -18,7 +17,7 @@ import { useBackupCreation } from '../hooks/useBackupCreation';
 
 export default function BackupScreen({ navigation }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatTimestampDate } = useFormatter();
   const { lastBackupAt } = useSelector(selectSettings);
   const { data: overview } = useThunkQuery(
     loadDataOverview,
@@ -58,7 +57,7 @@ export default function BackupScreen({ navigation }) {
           label={t('backup.create.lastBackup')}
           value={
             lastBackupAt
-              ? formatDate(toCalendarDate(lastBackupAt))
+              ? formatTimestampDate(lastBackupAt)
               : t('backup.create.noBackup')
           }
           caption={getStatusText()}

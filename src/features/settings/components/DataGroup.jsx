@@ -8,16 +8,15 @@ import ListGroup from '../../../components/layout/ListGroup';
 import Footnote from '../../../components/text/Footnote';
 import { ROUTES } from '../../../constants/routeNames';
 import { useFormatter } from '../../../contexts/FormatterContext';
-import { toCalendarDate } from '../../../domain/dates';
 import { selectSettings } from '../../../store/slices/settingsSlice';
 import NavigationRow from './NavigationRow';
 
 export default function DataGroup() {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatTimestampDate } = useFormatter();
   const { lastBackupAt } = useSelector(selectSettings);
   const lastBackupLabel = lastBackupAt
-    ? formatDate(toCalendarDate(lastBackupAt))
+    ? formatTimestampDate(lastBackupAt)
     : t('settings.data.noBackup');
 
   return (

@@ -5,14 +5,13 @@ import { View } from 'react-native';
 import RetryNotice from '../../../../components/feedback/RetryNotice';
 import Divider from '../../../../components/layout/Divider';
 import { useFormatter } from '../../../../contexts/FormatterContext';
-import { toCalendarDate } from '../../../../domain/dates';
 import DetailCard from '../content/DetailCard';
 import TimelineEvent from './TimelineEvent';
 import TimelineRow from './TimelineRow';
 
 export default function TimelineCard({ proposal, events, error, onRetry }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatTimestampDate } = useFormatter();
   return (
     <DetailCard icon={Clock} title={t('detail.timeline.title')}>
       <Divider />
@@ -21,7 +20,7 @@ export default function TimelineCard({ proposal, events, error, onRetry }) {
           icon={Plus}
           tone="neutral"
           title={t('detail.created')}
-          subtitle={formatDate(toCalendarDate(proposal.createdAt))}
+          subtitle={formatTimestampDate(proposal.createdAt)}
           isLast={events.length === 0}
         />
         {events.map((event, index) => (

@@ -6,7 +6,6 @@ import { useLabels } from '../../../../components/proposal/useLabels';
 import AppText from '../../../../components/text/AppText';
 import { ROUTES } from '../../../../constants/routeNames';
 import { useFormatter } from '../../../../contexts/FormatterContext';
-import { toCalendarDate } from '../../../../domain/dates';
 import { STATUS } from '../../../../domain/status';
 import { STATUS_ICONS } from '../../utils/statusIcons';
 import ShareSignedCopyButton from './ShareSignedCopyButton';
@@ -17,10 +16,9 @@ export default function TimelineEvent({ event, proposalId, isLast }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const labels = useLabels();
-  const { formatDate } = useFormatter();
+  const { formatTimestampDate } = useFormatter();
   const { id, status, revisionNumber, signerName, correctedAt } = event;
 
-  const formatTimestamp = timestamp => formatDate(toCalendarDate(timestamp));
   const openPreview = source =>
     navigation.navigate(ROUTES.PDF_PREVIEW, { proposalId, ...source });
 
@@ -28,7 +26,7 @@ export default function TimelineEvent({ event, proposalId, isLast }) {
   const rowProps = {
     icon: signerName ? Signature : STATUS_ICONS[status],
     tone: correctedAt ? 'neutral' : STATUS_TONES[status],
-    subtitle: `${formatTimestamp(event.timestamp)} · ${total}`,
+    subtitle: `${formatTimestampDate(event.timestamp)} · ${total}`,
     isLast,
   };
 
@@ -55,7 +53,7 @@ export default function TimelineEvent({ event, proposalId, isLast }) {
       {Boolean(correctedAt) && (
         <AppText variant="caption" color="onSurfaceVariant">
           {t('detail.timeline.corrected', {
-            date: formatTimestamp(correctedAt),
+            date: formatTimestampDate(correctedAt),
           })}
         </AppText>
       )}
