@@ -1,8 +1,23 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
 
+function isTouchBlocked(element) {
+  if (!element) return false;
+  const style = StyleSheet.flatten(element.props.style);
+  return style?.pointerEvents === 'none' || isTouchBlocked(element.parent);
+}
+
+/** Waits until the button exists and accepts touches. */
 export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  if (isTouchBlocked(button))
+    await waitFor(() => expect(isTouchBlocked(button)).toBe(false));
+  await userEvent.press(button);
 }
 
 /** Replaces the field's text. */

@@ -11,6 +11,8 @@ import {
   renderWizard,
 } from '../../support/wizardScreens';
 
+afterEach(() => jest.useRealTimers());
+
 test.each([
   [{ wizardStep: 2, title: '' }, 'Add a project title.'],
   [{ wizardStep: 2, clientName: '' }, 'Add the client’s name.'],
@@ -30,6 +32,16 @@ test('opens a step from the progress bar', async () => {
   expect(
     screen.getByRole('heading', { name: 'On what terms?' }),
   ).toBeOnTheScreen();
+});
+
+test('advances one step on a double tap on Next', async () => {
+  await renderWizard({ wizardStep: 2 });
+  jest.useFakeTimers();
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Next' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Next' }));
+
+  expect(getStepTab('Scope')).toBeSelected();
 });
 
 test('announces the new step to a screen reader', async () => {

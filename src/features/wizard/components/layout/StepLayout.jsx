@@ -3,7 +3,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 import Button from '../../../../components/buttons/Button';
-import ButtonRow from '../../../../components/buttons/ButtonRow';
 import Screen from '../../../../components/layout/Screen';
 import AppText from '../../../../components/text/AppText';
 import { WIZARD_STEPS } from '../../../../domain/proposal';
@@ -15,16 +14,18 @@ import { useSaveStatus } from '../../hooks/useSaveStatus';
 import PreviewShortcut from './PreviewShortcut';
 import ProgressBar from './ProgressBar';
 import SaveFailureNotice from './SaveFailureNotice';
+import StepButtonRow from './StepButtonRow';
 import StepTransition from './StepTransition';
 
 /**
  * The header, progress bar and footer around a step. `summary` goes above the
- * buttons, `leadingButton` before Next, and `nextButtonProps` override Next's.
+ * buttons, and `nextButtonProps` override Next's. `requiredButton` is an action
+ * that enables Next, and replaces the message on what is missing.
  * `onStepChange(step)` replaces `openStep` for Back, Next and the progress bar.
  */
 export default function StepLayout({
   summary,
-  leadingButton,
+  requiredButton,
   nextButtonProps,
   onStepChange,
   children,
@@ -45,12 +46,12 @@ export default function StepLayout({
     <>
       <SaveFailureNotice />
       {summary}
-      {isNextDisabled && (
+      {isNextDisabled && !requiredButton && (
         <AppText variant="caption" color="onSurfaceVariant" align="center">
           {getIssueMessage(firstIssue)}
         </AppText>
       )}
-      <ButtonRow>
+      <StepButtonRow>
         {step > WIZARD_STEPS.SENDER && (
           <Button
             variant="secondary"
@@ -58,7 +59,7 @@ export default function StepLayout({
             onPress={() => selectStep(step - 1)}
           />
         )}
-        {leadingButton}
+        {requiredButton}
         <Button
           label={t('wizard.next')}
           trailingIcon={ArrowRight}
@@ -66,7 +67,7 @@ export default function StepLayout({
           onPress={() => selectStep(step + 1)}
           {...nextButtonProps}
         />
-      </ButtonRow>
+      </StepButtonRow>
     </>
   );
 

@@ -21,7 +21,7 @@ export default function FirstProfileStep() {
 
   return (
     <StepLayout
-      leadingButton={
+      requiredButton={
         <Button
           label={t('wizard.sender.createProfile')}
           isLoading={isSaving}
