@@ -45,7 +45,7 @@ const PRICING_DEFAULTS = {
   pricesIncludeTax: false,
   overallDiscountPct: null,
   overallDiscountAmount: null,
-  /** `{ label, percent }` entries. */
+  /** `{ label, percent }` entries, with `invalidPercentText` while the typed percent is invalid. */
   installments: [],
   /** `{ id, title }` entries, in display order. */
   sections: [],

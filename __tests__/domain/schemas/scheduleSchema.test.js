@@ -13,16 +13,20 @@ test.each([
   ['33,5', '33.5'],
   [' 50 % ', '50'],
   ['5,', '5'],
-  ['', '0'],
-  ['half', '0'],
-  ['-5', '0'],
-  ['150', '0'],
-  ['1,2345', '0'],
 ])('stores the typed percentage %j as %j', (text, expectedPercent) => {
   expect(
     toInstallments([{ label: 'Deposit', percent: text }], formatter),
   ).toEqual([{ label: 'Deposit', percent: expectedPercent }]);
 });
+
+test.each(['', 'half', '-5', '150', '1,2345'])(
+  'stores the invalid percentage %j as typed, beside a percent of 0',
+  text => {
+    expect(
+      toInstallments([{ label: 'Deposit', percent: text }], formatter),
+    ).toEqual([{ label: 'Deposit', percent: '0', invalidPercentText: text }]);
+  },
+);
 
 test.each([
   ['33.5', '33,5'],

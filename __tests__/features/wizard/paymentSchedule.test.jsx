@@ -54,6 +54,19 @@ test('blocks Preview PDF while the percentages do not sum to 100', async () => {
   expect(screen.getByRole('button', { name: 'Preview PDF' })).toBeDisabled();
 });
 
+test('reopens an invalid percentage as it was typed, with its error', async () => {
+  await renderSchedule(['30', '70']);
+  await fillField('Percent for payment 2', '700');
+  await pressButton('Close');
+
+  await pressButton('Edit');
+
+  expect(await screen.findByText('The maximum is 100%.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Percent for payment 2')).toHaveDisplayValue(
+    '700',
+  );
+});
+
 test('gives a new payment the remaining percentage', async () => {
   await renderSchedule(['62.5']);
 

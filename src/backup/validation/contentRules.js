@@ -106,7 +106,11 @@ export const SENT_CONTENT_RULES = {
   overallDiscountAmount: allowNull(isAmount),
   // A schedule is kept as typed, and not printed, while every line recurs.
   installments: createArrayRule(
-    createObjectRule({ label: isText, percent: isPercent }),
+    createObjectRule({
+      label: isText,
+      percent: isPercent,
+      invalidPercentText: text => text === undefined || isText(text),
+    }),
     MAX_INSTALLMENT_COUNT,
   ),
   sections: createArrayRule(createObjectRule({ id: isId, title: isShortText })),

@@ -23,12 +23,15 @@ export function createScheduleSchema(formatter) {
   });
 }
 
-export function toInstallmentFormValues({ label, percent }, formatter) {
+export function toInstallmentFormValues(
+  { label, percent, invalidPercentText = '' },
+  formatter,
+) {
   return {
     label,
     percent:
       percent === MISSING_PERCENT
-        ? ''
+        ? invalidPercentText
         : formatDecimalInput(percent, formatter.percentInputFormat),
   };
 }
@@ -36,12 +39,11 @@ export function toInstallmentFormValues({ label, percent }, formatter) {
 /** Returns the installments to store for the typed `rows`. Each percent is a decimal string. */
 export function toInstallments(rows, formatter) {
   const percentSchema = createInstallmentPercentSchema(formatter);
-  return rows.map(({ label, percent }) => ({
-    label,
-    percent: percentSchema.isValidSync(percent)
-      ? percentSchema.cast(percent)
-      : MISSING_PERCENT,
-  }));
+  return rows.map(({ label, percent }) =>
+    percentSchema.isValidSync(percent)
+      ? { label, percent: percentSchema.cast(percent) }
+      : { label, percent: MISSING_PERCENT, invalidPercentText: percent },
+  );
 }
 
 /** Returns the percent of one more installment that would bring the sum to 100. */

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import {
@@ -13,7 +14,7 @@ import { useDocumentTranslator } from './useDocumentTranslator';
 export function useScheduleForm(installments, onChange) {
   const formatter = useFormatter();
   const translateDocument = useDocumentTranslator();
-  const { control, getValues } = useForm({
+  const { control, getValues, trigger } = useForm({
     defaultValues: {
       installments: installments.map(installment =>
         toInstallmentFormValues(installment, formatter),
@@ -26,6 +27,14 @@ export function useScheduleForm(installments, onChange) {
     control,
     name: 'installments',
   });
+
+  // A resumed draft can hold invalid rows.
+  const [hasInvalidDefaults] = useState(() =>
+    installments.some(({ invalidPercentText }) => invalidPercentText),
+  );
+  useEffect(() => {
+    if (hasInvalidDefaults) trigger();
+  }, [hasInvalidDefaults, trigger]);
 
   function reportChange() {
     onChange(toInstallments(getValues('installments'), formatter));
