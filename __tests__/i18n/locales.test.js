@@ -1,4 +1,5 @@
 import { LANGUAGES } from '../../src/domain/languages';
+import { getTranslator } from '../../src/i18n';
 import { listTranslations, removePluralSuffix } from '../support/translations';
 
 const englishTranslations = listTranslations('en');
@@ -21,15 +22,17 @@ describe.each(LANGUAGES)('%s', language => {
         : pluralCategories.map(category => `${baseKey}_${category}`);
     });
 
-    expect([...translations.keys()].sort()).toEqual(
-      [...new Set(expectedKeys)].sort(),
+    const requiredKeys = [...translations.keys()].filter(
+      key => !key.endsWith('_zero'),
     );
+
+    expect(requiredKeys.sort()).toEqual([...new Set(expectedKeys)].sort());
   });
 
   test('has the interpolation values of the English text', () => {
     const mismatchedKeys = [...translations.keys()].filter(key => {
       const englishText = englishTranslations.get(
-        key.replace(/_many$/, '_other'),
+        key.replace(/_(zero|many)$/, '_other'),
       );
       return (
         listPlaceholders(translations.get(key)).join() !==
@@ -45,4 +48,13 @@ describe.each(LANGUAGES)('%s', language => {
       [...translations].filter(([_key, text]) => text.trim() === ''),
     ).toEqual([]);
   });
+});
+
+// The plural rules put 0 in the singular, which is not Brazilian usage.
+test.each([
+  ['profiles.list.proposalCount', '0 propostas'],
+  ['library.lineItems.count', '0 itens'],
+  ['insights.days', '0 dias'],
+])('pt-BR writes %s in the plural for a count of 0', (key, expectedText) => {
+  expect(getTranslator('pt-BR')(key, { count: 0 })).toBe(expectedText);
 });

@@ -16,5 +16,5 @@ export function listTranslations(language) {
 }
 
 export function removePluralSuffix(key) {
-  return key.replace(/_(one|many|other)$/, '');
+  return key.replace(/_(zero|one|many|other)$/, '');
 }
