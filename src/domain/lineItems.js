@@ -54,3 +54,7 @@ export function upsertLineItem(pricing, lineItem) {
 export function listUnpricedLineItems(lineItems) {
   return lineItems.filter(({ unitPrice }) => unitPrice === 0);
 }
+
+export function hasDiscount(lineItem) {
+  return Number(lineItem.discountPct) > 0;
+}

@@ -1,4 +1,8 @@
-import { getDisplayTotals, isRecurringOnly } from '../domain/totals';
+import {
+  calculateLineNet,
+  getDisplayTotals,
+  isRecurringOnly,
+} from '../domain/totals';
 
 /** Returns the wording of amounts and taxes that screens and documents share. */
 export function createLabels(t, formatter) {
@@ -46,6 +50,14 @@ export function createLabels(t, formatter) {
   function formatQuantity({ quantity, unit }) {
     const quantityText = formatter.formatDecimal(quantity);
     return unit ? `${quantityText} ${unit}` : quantityText;
+  }
+
+  function formatLineAmount(lineItem, currency) {
+    return formatAmount(
+      calculateLineNet(lineItem),
+      currency,
+      lineItem.billingPeriod,
+    );
   }
 
   /** "10% off". */
@@ -121,6 +133,7 @@ export function createLabels(t, formatter) {
     formatTax,
     formatCurrencyAndTax,
     formatQuantity,
+    formatLineAmount,
     formatLineDiscount,
     listBreakdownRows,
     listRecurringNotes,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { hasDiscount } from '../../domain/lineItems';
 import { getLineTaxMode, TAX_MODES } from '../../domain/lineTaxMode';
-import { calculateLineNet } from '../../domain/totals';
 import { useLabels } from './useLabels';
 
 /** Returns the texts of a line's summary. `discount` and `note` are null when they do not apply. */
@@ -24,15 +24,10 @@ export function useLineItemTexts(lineItem, currency, isSelected) {
   const notes = [describeOwnTax(), lineItem.isOptional && describeOption()];
   return {
     calculation: `${labels.formatQuantity(lineItem)} × ${unitPrice}`,
-    discount:
-      Number(lineItem.discountPct) > 0
-        ? labels.formatLineDiscount(lineItem)
-        : null,
+    discount: hasDiscount(lineItem)
+      ? labels.formatLineDiscount(lineItem)
+      : null,
     note: notes.filter(Boolean).join(' · ') || null,
-    amount: labels.formatAmount(
-      calculateLineNet(lineItem),
-      currency,
-      lineItem.billingPeriod,
-    ),
+    amount: labels.formatLineAmount(lineItem, currency),
   };
 }

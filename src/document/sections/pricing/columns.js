@@ -1,9 +1,5 @@
-import {
-  formatLineAmount,
-  hasDiscount,
-  hasMixedTaxRates,
-  listLineTaxLabels,
-} from './lineLabels';
+import { hasDiscount } from '../../../domain/lineItems';
+import { hasMixedTaxRates, listLineTaxLabels } from './lineLabels';
 
 // In rem. Rows are separate blocks, so they share columns only through fixed widths.
 const CHARACTER_WIDTH = 0.56;
@@ -51,7 +47,8 @@ function defineColumns(lineItems, context) {
     },
     {
       title: t('document.columns.amount'),
-      formatCell: lineItem => formatLineAmount(lineItem, context),
+      formatCell: lineItem =>
+        labels.formatLineAmount(lineItem, proposal.currency),
     },
   ].filter(Boolean);
 }

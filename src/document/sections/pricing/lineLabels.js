@@ -1,9 +1,4 @@
 import { getLineTaxRates } from '../../../domain/taxes';
-import { calculateLineNet } from '../../../domain/totals';
-
-export function hasDiscount(lineItem) {
-  return Number(lineItem.discountPct) > 0;
-}
 
 export function hasMixedTaxRates(proposal) {
   const ratePairs = proposal.lineItems.map(lineItem =>
@@ -24,8 +19,4 @@ export function listLineTaxes(lineItem, proposal) {
 export function listLineTaxLabels(lineItem, { proposal, labels, t }) {
   const taxes = listLineTaxes(lineItem, proposal);
   return taxes.length > 0 ? taxes.map(labels.formatTax) : [t('labels.noTax')];
-}
-
-export function formatLineAmount(lineItem, { formatAmount }) {
-  return formatAmount(calculateLineNet(lineItem), lineItem.billingPeriod);
 }

@@ -1,8 +1,7 @@
+import { hasDiscount } from '../../../domain/lineItems';
 import { html } from '../../html';
 import { isolateText } from '../../userText';
 import {
-  formatLineAmount,
-  hasDiscount,
   hasMixedTaxRates,
   listLineTaxes,
   listLineTaxLabels,
@@ -42,7 +41,7 @@ function buildCalculation(lineItem, showsTaxes, context) {
 export function buildLineList({ title, remark, lineItems, footer }, context) {
   if (lineItems.length === 0) return null;
 
-  const { proposal } = context;
+  const { proposal, labels } = context;
   const remarks = [remark, formatTaxRemark(lineItems, context)].filter(Boolean);
   const heading = html`<h2 class="list-heading">
     ${title} <span class="remark">${remarks.join(', ')}</span>
@@ -52,10 +51,11 @@ export function buildLineList({ title, remark, lineItems, footer }, context) {
     const section = proposal.sections.find(
       ({ id }) => id === lineItem.sectionId,
     );
+    const amount = labels.formatLineAmount(lineItem, proposal.currency);
     const cells = html`<div class="calculation">
         ${buildCalculation(lineItem, showsTaxes, context)}
       </div>
-      <div class="figure">${formatLineAmount(lineItem, context)}</div>`;
+      <div class="figure">${amount}</div>`;
     return buildLineRow(
       {
         lineItem,

@@ -1,7 +1,6 @@
 import CheckboxRow from '../../../components/forms/CheckboxRow';
 import ListGroup from '../../../components/layout/ListGroup';
 import { useLabels } from '../../../components/proposal/useLabels';
-import { calculateLineNet } from '../../../domain/totals';
 
 /** The proposal's optional lines as checkboxes. Renders nothing when it has none. */
 export default function OptionChecklist({
@@ -27,11 +26,7 @@ export default function OptionChecklist({
         <CheckboxRow
           key={lineItem.id}
           title={lineItem.description}
-          value={labels.formatAmount(
-            calculateLineNet(lineItem),
-            proposal.currency,
-            lineItem.billingPeriod,
-          )}
+          value={labels.formatLineAmount(lineItem, proposal.currency)}
           isChecked={selectedLineItemIds.includes(lineItem.id)}
           onChange={isChecked => changeSelection(lineItem.id, isChecked)}
         />
