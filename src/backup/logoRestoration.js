@@ -1,3 +1,5 @@
+import { createLogoName } from '../domain/profile';
+
 const RENAME_STATEMENTS = [
   'UPDATE companyProfile SET logoUri = ?2 WHERE logoUri = ?1',
   `UPDATE proposal SET senderSnapshot = json_set(senderSnapshot, '$.logoUri', ?2)
@@ -35,7 +37,7 @@ export async function renameConflictingLogos(
   for (const [logoName, bytes] of logos) {
     const storedBytes = await logoStorage.readLogo(logoName);
     if (storedBytes && !areBytesEqual(storedBytes, bytes)) {
-      const newLogoName = `${createId()}.png`;
+      const newLogoName = createLogoName(createId);
       await renameLogoReferences(backupConnection, logoName, newLogoName);
       renamedLogos.set(newLogoName, bytes);
     } else {

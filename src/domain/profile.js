@@ -29,6 +29,10 @@ export function isHexColor(value) {
   return typeof value === 'string' && /^#[0-9A-F]{6}$/i.test(value);
 }
 
+export function createLogoName(createId) {
+  return `${createId()}.png`;
+}
+
 /** A logo name has no path separator, so it cannot leave the logo directory. */
 export function isLogoName(value) {
   return typeof value === 'string' && /^[\w-]{1,64}\.png$/.test(value);

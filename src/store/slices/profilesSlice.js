@@ -1,5 +1,6 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import * as profileRepository from '../../database/repositories/profileRepository';
+import { createLogoName } from '../../domain/profile';
 import { appDataLoaded } from '../actions';
 import { createTransactionThunk, createWriteThunk } from '../createThunk';
 
@@ -10,7 +11,7 @@ async function importPickedLogo(
   { logoStorage, createId },
 ) {
   if (!pickedLogoUri) return fields;
-  const logoUri = `${createId()}.png`;
+  const logoUri = createLogoName(createId);
   await logoStorage.importLogo(pickedLogoUri, logoUri);
   return { ...fields, logoUri };
 }

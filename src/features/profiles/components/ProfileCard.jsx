@@ -5,18 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import Badge from '../../../components/feedback/Badge';
 import Card from '../../../components/layout/Card';
 import Divider from '../../../components/layout/Divider';
-import LogoImage from '../../../components/proposal/LogoImage';
+import ProfileLogo from '../../../components/profile/ProfileLogo';
 import { useLabels } from '../../../components/proposal/useLabels';
 import AppText from '../../../components/text/AppText';
 import Icon from '../../../components/text/Icon';
-import { useServices } from '../../../contexts/ServicesContext';
 import { getSenderDefaults } from '../../../domain/proposal';
 import { SPACING } from '../../../theme/metrics';
 import { useProposalCount } from '../hooks/useProposalCount';
 
 export default function ProfileCard({ profile, onPress }) {
   const { t } = useTranslation();
-  const { logoStorage } = useServices();
   const { formatCurrencyAndTax } = useLabels();
   const proposalCount = useProposalCount(profile.id);
 
@@ -30,10 +28,7 @@ export default function ProfileCard({ profile, onPress }) {
   return (
     <Card aria-label={accessibleName} onPress={onPress} style={styles.card}>
       <View style={styles.identity}>
-        <LogoImage
-          uri={profile.logoUri && logoStorage.getLogoUri(profile.logoUri)}
-          name={profile.name}
-        />
+        <ProfileLogo profile={profile} />
         <View style={styles.texts}>
           <AppText variant="heading">{profile.name}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">

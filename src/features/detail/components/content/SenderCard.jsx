@@ -1,15 +1,13 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import LogoImage from '../../../../components/proposal/LogoImage';
+import ProfileLogo from '../../../../components/profile/ProfileLogo';
 import AppText from '../../../../components/text/AppText';
-import { useServices } from '../../../../contexts/ServicesContext';
 import { SPACING } from '../../../../theme/metrics';
 import DetailCard from './DetailCard';
 
 export default function SenderCard({ sender }) {
   const { t } = useTranslation();
-  const { logoStorage } = useServices();
   const { name, logoUri, addressLines, email, phone, website, taxId } = sender;
   const contactText = [
     ...addressLines,
@@ -31,9 +29,7 @@ export default function SenderCard({ sender }) {
             </AppText>
           )}
         </View>
-        {Boolean(logoUri) && (
-          <LogoImage uri={logoStorage.getLogoUri(logoUri)} name={name} />
-        )}
+        {Boolean(logoUri) && <ProfileLogo profile={sender} />}
       </View>
     </DetailCard>
   );

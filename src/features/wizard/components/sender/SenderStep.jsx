@@ -14,7 +14,7 @@ import StepLayout from '../layout/StepLayout';
 import TemplatePicker from '../library/TemplatePicker';
 import StepHeading from '../StepHeading';
 import NewProfileSheet from './NewProfileSheet';
-import SenderCard from './SenderCard';
+import SenderOption from './SenderOption';
 
 export default function SenderStep() {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export default function SenderStep() {
           subtitle={t('wizard.sender.subtitle')}
         />
         {profiles.map(profile => (
-          <SenderCard
+          <SenderOption
             key={profile.id}
             profile={profile}
             isSelected={profile.id === profileId}

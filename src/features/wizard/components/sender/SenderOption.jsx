@@ -1,18 +1,16 @@
 import RadioIcon from '../../../../components/forms/RadioIcon';
 import Card from '../../../../components/layout/Card';
 import ListRow from '../../../../components/layout/ListRow';
-import LogoImage from '../../../../components/proposal/LogoImage';
+import ProfileLogo from '../../../../components/profile/ProfileLogo';
 import { useLabels } from '../../../../components/proposal/useLabels';
-import { useServices } from '../../../../contexts/ServicesContext';
 import { getSenderDefaults } from '../../../../domain/proposal';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { SPACING } from '../../../../theme/metrics';
 
-export default function SenderCard({ profile, isSelected, onPress }) {
-  const { logoStorage } = useServices();
+export default function SenderOption({ profile, isSelected, onPress }) {
   const styles = useStyles();
   const labels = useLabels();
-  const { name, logoUri } = profile;
+  const { name } = profile;
   const summary = labels.formatCurrencyAndTax(getSenderDefaults(profile));
 
   return (
@@ -25,12 +23,7 @@ export default function SenderCard({ profile, isSelected, onPress }) {
       <ListRow
         title={name}
         subtitle={summary}
-        leading={
-          <LogoImage
-            uri={logoUri && logoStorage.getLogoUri(logoUri)}
-            name={name}
-          />
-        }
+        leading={<ProfileLogo profile={profile} />}
         trailing={<RadioIcon isSelected={isSelected} />}
       />
     </Card>
