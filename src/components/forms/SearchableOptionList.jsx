@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { createMatchKey } from '../../domain/matchKey';
+import { createTextSearch } from '../../domain/search';
 import Notice from '../feedback/Notice';
 import OptionList from './OptionList';
 import SearchField from './SearchField';
 
+const getOptionTexts = option => [option.label];
+
 export default function SearchableOptionList({ options, ...listProps }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const searchText = createMatchKey(query);
-  const matchingOptions = options.filter(option =>
-    createMatchKey(option.label).includes(searchText),
-  );
+  const searchOptions = createTextSearch(options, getOptionTexts);
+  const matchingOptions = searchOptions(query);
   return (
     <>
       <SearchField
