@@ -13,7 +13,7 @@ import LogoField from './LogoField';
 
 const MORE_OPTIONS_FIELDS = ['brandColor', 'legalFooter', ...TAX_DETAIL_FIELDS];
 
-/** `control` belongs to the form of `useProfileForm`. `children` follow the company name. */
+/** `control` belongs to the form of `useProfileForm`. `children` follow the tax rate. */
 export default function ProfileFields({ control, children }) {
   const { t } = useTranslation();
   return (
@@ -26,6 +26,7 @@ export default function ProfileFields({ control, children }) {
         placeholder={t('profiles.form.namePlaceholder')}
         type="name"
       />
+      <CurrencyAndRateFields control={control} />
       {children}
 
       <SectionLabel title={t('profiles.form.contact')} style={styles.section} />
@@ -35,7 +36,6 @@ export default function ProfileFields({ control, children }) {
         title={t('profiles.form.defaults')}
         style={styles.section}
       />
-      <CurrencyAndRateFields control={control} />
       <TextField
         control={control}
         name="defaultTerms"
