@@ -59,6 +59,7 @@ export default function ItemFields({ lineItem, priceInputProps }) {
         <TextField
           name="unit"
           label={t('items.fields.unit')}
+          placeholder={t('items.editor.unitPlaceholder')}
           autoCapitalize="none"
           onFocus={clearSearch}
         />

@@ -45,6 +45,7 @@ export default function TermsStep() {
           control={control}
           name="terms"
           label={t('proposal.fields.terms')}
+          placeholder={t('profiles.form.termsPlaceholder')}
           isMultiline
           isOptional
         />
@@ -52,6 +53,7 @@ export default function TermsStep() {
           control={control}
           name="paymentDetails"
           label={t('proposal.fields.paymentDetails')}
+          placeholder={t('profiles.form.paymentPlaceholder')}
           isMultiline
           isOptional
         />
