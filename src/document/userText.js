@@ -4,7 +4,7 @@ import { html } from './html';
 /** Longer text would leave a visible gap if it moved to the next page whole. */
 const MAX_UNBREAKABLE_LENGTH = 500;
 
-export function isShortText(text) {
+export function isUnbreakableText(text) {
   return (text ?? '').length <= MAX_UNBREAKABLE_LENGTH;
 }
 
@@ -33,7 +33,7 @@ export function buildPlainText(text) {
 
 /** WebKit ignores `break-after: avoid`, so headings share a block with the next line. */
 function attachHeadings(headings, line) {
-  return isShortText(line.text)
+  return isUnbreakableText(line.text)
     ? html`<div class="unbreakable">${headings}${buildTextLine(line)}</div>`
     : html`<div class="keep-with-next">${headings}</div>
         ${buildTextLine(line)}`;

@@ -25,7 +25,7 @@ function toDecisionEvent(decision, { snapshot }) {
 }
 
 /** Returns each sending followed by its decisions, oldest first. An event has the `id` of its revision or decision. */
-export function buildTimeline(revisions, decisions) {
+export function listTimelineEvents(revisions, decisions) {
   return revisions.flatMap(revision => [
     toSendingEvent(revision),
     ...decisions

@@ -5,7 +5,7 @@ import {
 } from 'expo-image-picker';
 
 /** In pixels: 300 dpi for a logo printed two inches wide. */
-const MAX_LOGO_DIMENSION = 600;
+const MAX_RESIZED_DIMENSION = 600;
 
 /** Re-encodes every image, since it may be HEIC. PNG keeps transparency. */
 async function convertToLogo(sourceUri) {
@@ -15,12 +15,12 @@ async function convertToLogo(sourceUri) {
     // The picker can report a size of 0, so the decoded image is measured.
     image = await context.renderAsync();
     const { width, height } = image;
-    if (Math.max(width, height) > MAX_LOGO_DIMENSION) {
+    if (Math.max(width, height) > MAX_RESIZED_DIMENSION) {
       // Given one dimension, `resize` keeps the aspect ratio.
       context.resize(
         width >= height
-          ? { width: MAX_LOGO_DIMENSION }
-          : { height: MAX_LOGO_DIMENSION },
+          ? { width: MAX_RESIZED_DIMENSION }
+          : { height: MAX_RESIZED_DIMENSION },
       );
       const originalImage = image;
       image = await context.renderAsync();

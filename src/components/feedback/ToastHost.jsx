@@ -6,7 +6,7 @@ import ToastMessage from './ToastMessage';
 // The library animates on the JavaScript thread on Android, so ToastMessage animates itself.
 const NO_ANIMATION = { type: 'timing', duration: 0 };
 
-function renderToast({ type, text1, props, isVisible, hide }) {
+function renderToastMessage({ type, text1, props, isVisible, hide }) {
   if (!isVisible) return null;
   return (
     <ToastMessage
@@ -18,7 +18,7 @@ function renderToast({ type, text1, props, isVisible, hide }) {
   );
 }
 
-const TOAST_CONFIG = { success: renderToast, error: renderToast };
+const TOAST_CONFIG = { success: renderToastMessage, error: renderToastMessage };
 
 /** Toasts appear under the header, where they cover neither Back nor the primary action. */
 export default function ToastHost() {

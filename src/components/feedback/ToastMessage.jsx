@@ -12,7 +12,7 @@ import Button from '../buttons/Button';
 import AppText from '../text/AppText';
 import Icon from '../text/Icon';
 
-const APPEARANCES = {
+const STYLES_BY_TYPE = {
   success: {
     icon: CircleCheck,
     iconColor: 'summaryFigure',
@@ -23,7 +23,7 @@ const APPEARANCES = {
 
 export default function ToastMessage({ type, message, action, onHide }) {
   const styles = useStyles();
-  const { icon, iconColor, textColor } = APPEARANCES[type];
+  const { icon, iconColor, textColor } = STYLES_BY_TYPE[type];
 
   function runAction() {
     onHide();

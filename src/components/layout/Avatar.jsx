@@ -3,7 +3,7 @@ import Tile from './Tile';
 
 const TEXT_VARIANTS = { md: 'label', lg: 'heading', xl: 'title' };
 
-function getInitials(name) {
+function extractInitials(name) {
   return name
     .normalize('NFC')
     .split(/\s+/)
@@ -21,7 +21,7 @@ export default function Avatar({ name, size = 'md' }) {
         color="onAccentContainer"
         allowFontScaling={false}
       >
-        {getInitials(name ?? '') || '–'}
+        {extractInitials(name ?? '') || '–'}
       </AppText>
     </Tile>
   );

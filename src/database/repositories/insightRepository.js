@@ -57,7 +57,7 @@ async function getAwaitingValue(transaction) {
   };
 }
 
-function countByStatus(transaction, status) {
+function countProposalsWithStatus(transaction, status) {
   return proposalTable.countRecords(transaction, {
     clause: 'WHERE status = ?',
     parameters: [status],
@@ -69,8 +69,8 @@ export async function getOverview(transaction, today) {
   return {
     awaiting: await getAwaitingValue(transaction),
     winRate: calculateWinRate(
-      await countByStatus(transaction, STATUS.ACCEPTED),
-      await countByStatus(transaction, STATUS.DECLINED),
+      await countProposalsWithStatus(transaction, STATUS.ACCEPTED),
+      await countProposalsWithStatus(transaction, STATUS.DECLINED),
     ),
     followUpCount: await countFollowUps(transaction, today),
   };

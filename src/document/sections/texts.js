@@ -1,6 +1,6 @@
 import { parseStructuredText } from '../../domain/structuredText';
 import { html } from '../html';
-import { buildHeadedText, isShortText } from '../userText';
+import { buildHeadedText, isUnbreakableText } from '../userText';
 
 function buildTextSection(title, text) {
   if (parseStructuredText(text).length === 0) return null;
@@ -19,7 +19,7 @@ export function buildOpeningTexts({ proposal, t }) {
 /** A design may set `short-texts` side by side. */
 export function buildClosingTexts({ proposal, t }) {
   const { terms, paymentDetails, notes } = proposal;
-  const areTextsShort = [terms, paymentDetails].every(isShortText);
+  const areTextsShort = [terms, paymentDetails].every(isUnbreakableText);
   return html`<div class="${areTextsShort && 'short-texts'}">
       ${buildTextSection(t('document.terms'), terms)}
       ${buildTextSection(t('document.paymentDetails'), paymentDetails)}

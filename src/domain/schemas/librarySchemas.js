@@ -4,7 +4,7 @@ import { createRequiredTextSchema } from './textSchemas';
 
 export const templateNameSchema = object({ name: createRequiredTextSchema() });
 
-export function createSavedItemSchema(formatter, currency) {
+export function createSavedLineItemSchema(formatter, currency) {
   return createLineItemSchema(formatter, currency).pick([
     'description',
     'details',

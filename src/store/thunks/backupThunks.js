@@ -23,33 +23,33 @@ export const loadDataOverview = createTransactionThunk(
 
 export const loadRetainedBackups = createThunk(
   'backup/loadRetained',
-  (_argument, { extra }) => listRetainedBackups(extra.fileStorage),
+  (_argument, { extra: services }) => listRetainedBackups(services.fileStorage),
 );
 
 /** Takes `{ onProgress }` and returns `{ uri, createdAt }`. The date is not recorded until the user has saved the file. */
 export const createBackupFile = createThunk(
   'backup/create',
-  async ({ onProgress } = {}, { extra }) => {
+  async ({ onProgress } = {}, { extra: services }) => {
     const { createBackup } = await import('../../backup/createBackup');
-    return createBackup(extra, createProgressReporter(onProgress));
+    return createBackup(services, createProgressReporter(onProgress));
   },
 );
 
 /** Takes `{ uri, onProgress }` and returns the validated backup, which the caller must `close`. */
 export const openBackupFile = createThunk(
   'backup/open',
-  async ({ uri, onProgress }, { extra }) => {
+  async ({ uri, onProgress }, { extra: services }) => {
     const { openBackup } = await import('../../backup/openBackup');
-    return openBackup(uri, extra, createProgressReporter(onProgress));
+    return openBackup(uri, services, createProgressReporter(onProgress));
   },
 );
 
 /** Takes `{ backup, onProgress }`, with a `backup` from `openBackupFile`. */
 export const restoreOpenedBackup = createThunk(
   'backup/restore',
-  async ({ backup, onProgress }, { dispatch, extra }) => {
+  async ({ backup, onProgress }, { dispatch, extra: services }) => {
     const { restoreBackup } = await import('../../backup/restoreBackup');
-    await restoreBackup(backup, extra, createProgressReporter(onProgress));
+    await restoreBackup(backup, services, createProgressReporter(onProgress));
     await dispatch(loadAppData());
   },
 );
@@ -57,8 +57,8 @@ export const restoreOpenedBackup = createThunk(
 /** Takes `{ tableName, language, onProgress }` and returns the file's URI. `tableName` is 'proposals' or 'lineItems'. */
 export const exportCsvFile = createThunk(
   'backup/exportCsv',
-  async ({ onProgress, ...request }, { extra }) => {
+  async ({ onProgress, ...request }, { extra: services }) => {
     const { exportCsv } = await import('../../backup/csv/exportCsv');
-    return exportCsv(request, extra, createProgressReporter(onProgress));
+    return exportCsv(request, services, createProgressReporter(onProgress));
   },
 );

@@ -38,16 +38,19 @@ async function printSnapshot(snapshot, { logoStorage, pdfPrinter }) {
 /** Takes a proposal id and returns `{ uri, pageCount }`. Each export is a new file. */
 export const exportProposalPdf = createThunk(
   'export/proposalPdf',
-  async (proposalId, { dispatch, extra }) =>
+  async (proposalId, { dispatch, extra: services }) =>
     printSnapshot(
       await dispatch(prepareProposalSnapshot(proposalId)).unwrap(),
-      extra,
+      services,
     ),
 );
 
 /** Takes `{ revisionId }` for a revision as it was sent, or `{ decisionId }` for its signed copy. */
 export const exportRevisionPdf = createThunk(
   'export/revisionPdf',
-  async (source, { dispatch, extra }) =>
-    printSnapshot(await dispatch(loadRevisionSnapshot(source)).unwrap(), extra),
+  async (source, { dispatch, extra: services }) =>
+    printSnapshot(
+      await dispatch(loadRevisionSnapshot(source)).unwrap(),
+      services,
+    ),
 );

@@ -4,13 +4,13 @@ import {
   getRevision,
   listRevisions,
 } from '../../database/repositories/revisionRepository';
-import { buildTimeline } from '../../domain/timeline';
+import { listTimelineEvents } from '../../domain/timeline';
 import { createTransactionThunk } from '../createThunk';
 
 export const loadTimeline = createTransactionThunk(
   'timeline/load',
   async (transaction, proposalId) =>
-    buildTimeline(
+    listTimelineEvents(
       await listRevisions(transaction, proposalId),
       await listDecisions(transaction, proposalId),
     ),

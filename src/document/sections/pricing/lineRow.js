@@ -1,5 +1,9 @@
 import { html } from '../../html';
-import { buildHeadedText, isolateText, isShortText } from '../../userText';
+import {
+  buildHeadedText,
+  isolateText,
+  isUnbreakableText,
+} from '../../userText';
 
 /** Drawn, because the fonts of the two platforms disagree about ☐ and ☑. */
 function buildCheckbox(isChecked) {
@@ -30,7 +34,7 @@ export function buildLineRow({ lineItem, cells, remark, heading }, context) {
       ${cells}
     </div>`;
   return html`<div
-    class="row ${isShortText(details) && 'unbreakable'} ${isOptional && 'optional'}"
+    class="row ${isUnbreakableText(details) && 'unbreakable'} ${isOptional && 'optional'}"
   >
     ${buildHeadedText(summary, details)}
   </div>`;

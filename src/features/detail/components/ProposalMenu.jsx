@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../../components/buttons/IconButton';
@@ -30,7 +30,7 @@ export default function ProposalMenu({ proposal, onDeleted }) {
             onPress: () => setVisibleSheet('template'),
           },
           {
-            icon: Trash2,
+            icon: Trash,
             label: t('common.delete'),
             isDestructive: true,
             onPress: () => requestDelete(proposal),

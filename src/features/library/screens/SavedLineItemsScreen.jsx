@@ -1,15 +1,15 @@
 import LibraryScreen from '../components/LibraryScreen';
-import SavedItemRow from '../components/SavedItemRow';
-import SavedItemSheet from '../components/SavedItemSheet';
+import SavedLineItemRow from '../components/SavedLineItemRow';
+import SavedLineItemSheet from '../components/SavedLineItemSheet';
 
 export default function SavedLineItemsScreen() {
   return (
     <LibraryScreen
       listName="lineItems"
       renderRow={(item, onPress) => (
-        <SavedItemRow item={item} onPress={onPress} />
+        <SavedLineItemRow item={item} onPress={onPress} />
       )}
-      Editor={SavedItemSheet}
+      Editor={SavedLineItemSheet}
     />
   );
 }

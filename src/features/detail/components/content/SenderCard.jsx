@@ -1,4 +1,4 @@
-import Building2 from 'lucide-react-native/icons/building-2';
+import Building from 'lucide-react-native/icons/building-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ProfileLogo from '../../../../components/profile/ProfileLogo';
@@ -19,7 +19,7 @@ export default function SenderCard({ sender }) {
     .filter(Boolean)
     .join('\n');
   return (
-    <DetailCard icon={Building2} title={t('document.preparedBy')}>
+    <DetailCard icon={Building} title={t('document.preparedBy')}>
       <View style={styles.row}>
         <View style={styles.texts}>
           <AppText variant="bodyMedium">{name}</AppText>

@@ -7,7 +7,7 @@ import Divider from '../../../../components/layout/Divider';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import DetailCard from '../content/DetailCard';
 import TimelineEvent from './TimelineEvent';
-import TimelineRow from './TimelineRow';
+import TimelineEntry from './TimelineEntry';
 
 export default function TimelineCard({ proposal, events, error, onRetry }) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export default function TimelineCard({ proposal, events, error, onRetry }) {
     <DetailCard icon={Clock} title={t('detail.timeline.title')}>
       <Divider />
       <View>
-        <TimelineRow
+        <TimelineEntry
           icon={Plus}
           tone="neutral"
           title={t('detail.created')}

@@ -9,9 +9,9 @@ import { useFormatter } from '../../../../contexts/FormatterContext';
 import { STATUS } from '../../../../domain/status';
 import { STATUS_ICONS } from '../../utils/statusIcons';
 import ShareSignedCopyButton from './ShareSignedCopyButton';
-import TimelineRow from './TimelineRow';
+import TimelineEntry from './TimelineEntry';
 
-/** One event of `buildTimeline`. A sending or a signature opens as a PDF. */
+/** One event of `listTimelineEvents`. A sending or a signature opens as a PDF. */
 export default function TimelineEvent({ event, proposalId, isLast }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export default function TimelineEvent({ event, proposalId, isLast }) {
 
   if (status === STATUS.SENT) {
     return (
-      <TimelineRow
+      <TimelineEntry
         title={t('detail.timeline.sent', { revisionNumber })}
         onPress={() => openPreview({ revisionId: id })}
         {...rowProps}
@@ -41,11 +41,14 @@ export default function TimelineEvent({ event, proposalId, isLast }) {
   }
   if (!signerName) {
     return (
-      <TimelineRow title={t(`detail.statusChanged.${status}`)} {...rowProps} />
+      <TimelineEntry
+        title={t(`detail.statusChanged.${status}`)}
+        {...rowProps}
+      />
     );
   }
   return (
-    <TimelineRow
+    <TimelineEntry
       title={t('detail.timeline.signed', { signerName })}
       onPress={() => openPreview({ decisionId: id })}
       {...rowProps}
@@ -58,6 +61,6 @@ export default function TimelineEvent({ event, proposalId, isLast }) {
         </AppText>
       )}
       <ShareSignedCopyButton decisionId={id} />
-    </TimelineRow>
+    </TimelineEntry>
   );
 }

@@ -28,7 +28,7 @@ export default function TemplatePicker({
 }) {
   const { t } = useTranslation();
   const { records, hasFailed, retry } = useLibraryList('templates');
-  const [isSheetOpen, setIsSheetOpen] = useState(isInitiallyOpen);
+  const [isSheetVisible, setIsSheetVisible] = useState(isInitiallyOpen);
 
   return (
     <>
@@ -45,7 +45,7 @@ export default function TemplatePicker({
           icon={LayoutGrid}
           title={t('templates.picker.browse')}
           subtitle={t('templates.picker.browseHint')}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() => setIsSheetVisible(true)}
         />
       </ListGroup>
       {hasFailed && (
@@ -54,12 +54,12 @@ export default function TemplatePicker({
           onRetry={retry}
         />
       )}
-      {isSheetOpen && (
+      {isSheetVisible && (
         <TemplateSheet
           savedTemplates={records}
           selectedTemplate={selectedTemplate}
           onSelect={onSelect}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => setIsSheetVisible(false)}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/layout/ListRow';
 import { useLabels } from '../../../components/proposal/useLabels';
 
-export default function SavedItemRow({ item, onPress }) {
+export default function SavedLineItemRow({ item, onPress }) {
   const { t } = useTranslation();
   const labels = useLabels();
   const subtitleParts = [

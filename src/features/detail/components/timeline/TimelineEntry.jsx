@@ -5,7 +5,7 @@ import ListRow from '../../../../components/layout/ListRow';
 import { SPACING } from '../../../../theme/metrics';
 
 /** A ListRow with `children` under it, beside an icon that a line joins to the next row's. */
-export default function TimelineRow({
+export default function TimelineEntry({
   icon,
   tone,
   isLast,

@@ -7,12 +7,12 @@ import MoneyField from '../../../components/forms/MoneyField';
 import TextField from '../../../components/forms/TextField';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { toMinorUnits } from '../../../domain/money';
-import { createSavedItemSchema } from '../../../domain/schemas/librarySchemas';
+import { createSavedLineItemSchema } from '../../../domain/schemas/librarySchemas';
 import { formatAmountInput } from '../../../domain/schemas/lineItemSchema';
 import { updateSavedLineItem } from '../../../store/slices/librarySlice';
 import RecordSheet from './RecordSheet';
 
-export default function SavedItemSheet({ record, onClose }) {
+export default function SavedLineItemSheet({ record, onClose }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { currency } = record;
@@ -24,7 +24,7 @@ export default function SavedItemSheet({ record, onClose }) {
       unitPrice: formatAmountInput(record.unitPrice, currency, formatter),
       billingPeriod: record.billingPeriod,
     },
-    resolver: yupResolver(createSavedItemSchema(formatter, currency)),
+    resolver: yupResolver(createSavedLineItemSchema(formatter, currency)),
   });
 
   function createUpdateAction(values) {
