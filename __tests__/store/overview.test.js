@@ -1,12 +1,12 @@
 import { STATUS } from '../../src/domain/status';
-import { loadOverview } from '../../src/store/thunks/insightThunks';
+import { loadHistoryOverview } from '../../src/store/thunks/insightThunks';
 import { createSentHistory } from '../support/historyFixtures';
 
 const DECIDED_AT = '2027-01-05T12:00';
 
 async function getOverview(entries) {
   const { runThunk } = await createSentHistory(entries);
-  return runThunk(loadOverview('2027-01-09'));
+  return runThunk(loadHistoryOverview('2027-01-09'));
 }
 
 test('a history of drafts has no figures', async () => {

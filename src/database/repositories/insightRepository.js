@@ -65,7 +65,7 @@ function countProposalsWithStatus(transaction, status) {
 }
 
 /** Returns the figures of the summary card on the history screen. */
-export async function getOverview(transaction, today) {
+export async function getHistoryOverview(transaction, today) {
   return {
     awaiting: await getAwaitingValue(transaction),
     winRate: calculateWinRate(

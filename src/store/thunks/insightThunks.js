@@ -1,13 +1,13 @@
 import {
   getInsights,
-  getOverview,
+  getHistoryOverview,
 } from '../../database/repositories/insightRepository';
 import { createTransactionThunk } from '../createThunk';
 
 /** Takes today's calendar date. */
-export const loadOverview = createTransactionThunk(
-  'insights/loadOverview',
-  getOverview,
+export const loadHistoryOverview = createTransactionThunk(
+  'insights/loadHistoryOverview',
+  getHistoryOverview,
 );
 
 /** Takes `{ monthCount, currency }`. */

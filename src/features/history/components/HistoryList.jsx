@@ -11,9 +11,9 @@ import { useHistoryFilter } from '../hooks/useHistoryFilter';
 import BackupReminder from './BackupReminder';
 import FreeUsageNotice from './FreeUsageNotice';
 import HistoryFilters from './HistoryFilters';
+import HistoryOverviewCard from './HistoryOverviewCard';
 import HistoryRow from './HistoryRow';
 import NoResults from './NoResults';
-import OverviewCard from './OverviewCard';
 import RemainingRowsStatus from './RemainingRowsStatus';
 
 const getRowKey = summary => summary.id;
@@ -41,7 +41,7 @@ export default function HistoryList({ summaries }) {
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <OverviewCard defaultCurrency={summaries[0].currency} />
+          <HistoryOverviewCard defaultCurrency={summaries[0].currency} />
           {isUsageInHeader && <FreeUsageNotice />}
           <BackupReminder />
           <HistoryFilters filter={filter} />

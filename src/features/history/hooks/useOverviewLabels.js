@@ -3,7 +3,7 @@ import { useLabels } from '../../../components/proposal/useLabels';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { useHistoryQuery } from '../../../hooks/useHistoryQuery';
 import { useToday } from '../../../hooks/useToday';
-import { loadOverview } from '../../../store/thunks/insightThunks';
+import { loadHistoryOverview } from '../../../store/thunks/insightThunks';
 
 /** Returns the texts of the summary card. Each is absent until it has loaded, or when it does not apply. */
 export function useOverviewLabels(defaultCurrency) {
@@ -11,7 +11,7 @@ export function useOverviewLabels(defaultCurrency) {
   const { formatPercent } = useFormatter();
   const { formatDisplayTotals } = useLabels();
   const today = useToday();
-  const { data: overview } = useHistoryQuery(loadOverview, today);
+  const { data: overview } = useHistoryQuery(loadHistoryOverview, today);
   if (!overview) return { awaitingNotes: [] };
 
   const { awaiting, winRate, followUpCount } = overview;

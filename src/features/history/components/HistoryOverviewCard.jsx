@@ -17,7 +17,7 @@ const FULL_SIZE_WIDTH = 375;
 const MAX_INLINE_AMOUNT_LENGTH = 16;
 
 /** `defaultCurrency` is the currency of the zero that shows while nothing awaits a reply. */
-export default function OverviewCard({ defaultCurrency }) {
+export default function HistoryOverviewCard({ defaultCurrency }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const figureVariant = useIsNarrow(FULL_SIZE_WIDTH) ? 'title' : 'largeTitle';
