@@ -12,10 +12,7 @@ import {
 import { getTranslator } from '../../../../i18n';
 import { changeDraft, selectDraft } from '../../../../store/slices/draftSlice';
 import { selectProfile } from '../../../../store/slices/profilesSlice';
-import {
-  selectProposal,
-  updateDocumentOptions,
-} from '../../../../store/slices/proposalsSlice';
+import { updateDocumentOptions } from '../../../../store/slices/proposalsSlice';
 import { usePriceChange } from '../items/usePriceChange';
 
 /** A built-in template is listed in the app's language and applied in the document's. */
@@ -47,7 +44,7 @@ export function useApplyTemplate() {
     const state = store.getState();
     const draft = selectDraft(state);
     const sender = selectProfile(state, draft.profileId);
-    const { language } = selectProposal(state, draft.id).documentOptions;
+    const { language } = draft.documentOptions;
     const template = translateTemplate(selectedTemplate, language);
     const changes = getTemplateChanges(template, sender, createId);
 
