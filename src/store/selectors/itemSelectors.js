@@ -37,6 +37,8 @@ export function selectSection(state, sectionId) {
   return selectDraft(state).sections.find(({ id }) => id === sectionId);
 }
 
+/** A subtotal covers one-time lines only, so it is null when every line recurs. */
 export function selectSectionSubtotal(state, sectionId) {
-  return selectDraftTotals(state).sectionSubtotals[sectionId];
+  const totals = selectDraftTotals(state);
+  return isRecurringOnly(totals) ? null : totals.sectionSubtotals[sectionId];
 }

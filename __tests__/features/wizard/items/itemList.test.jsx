@@ -198,3 +198,13 @@ describe('a section', () => {
     expect(getDraft()).toMatchObject(content);
   });
 });
+
+test('a section shows no subtotal when every line recurs', async () => {
+  await renderItemsStep(
+    createSections({ Support: [createLineItem({ billingPeriod: 'month' })] }),
+  );
+
+  expect(screen.getByRole('button', { name: /^Support/ })).toHaveAccessibleName(
+    'Support',
+  );
+});

@@ -25,12 +25,13 @@ function SectionRow({ sectionId, isEmpty, onAddItem, onOpenSheet }) {
     selectSectionSubtotal(state, sectionId),
   );
   const currency = useDraftField('currency');
-  const subtotalText = formatter.formatMoney(subtotal, currency);
+  const subtotalText =
+    subtotal !== null && formatter.formatMoney(subtotal, currency);
 
   return (
     <>
       <AppPressable
-        aria-label={`${section.title}, ${subtotalText}`}
+        aria-label={[section.title, subtotalText].filter(Boolean).join(', ')}
         accessibilityHint={t('common.moreActions')}
         onPress={() => onOpenSheet(SHEET_NAMES.SECTION_MENU, { section })}
         style={styles.heading}
