@@ -3,13 +3,14 @@ import {
   deserializeDatabaseAsync,
   openDatabaseAsync,
 } from 'expo-sqlite';
+import { createInMemoryDatabase } from '../createInMemoryDatabase';
 
 // Bytes 18 and 19 of the header are 2 in WAL mode, which an in-memory database
 // cannot use: https://sqlite.org/c3ref/deserialize.html
 const FORMAT_VERSION_RANGE = [18, 20];
 const ROLLBACK_JOURNAL_VERSION = 1;
 
-async function openInMemory(chunks) {
+async function openChunks(chunks) {
   if (chunks.length === 0)
     return openDatabaseAsync(':memory:', { useNewConnection: true });
   const bytes = new Uint8Array(await new Blob(chunks).arrayBuffer());
@@ -18,39 +19,23 @@ async function openInMemory(chunks) {
   );
 }
 
+async function copyToBytes(liveConnection) {
+  await liveConnection.execAsync('VACUUM');
+  return liveConnection.serializeAsync();
+}
+
+async function attachDatabase(liveConnection, source, schemaName) {
+  await liveConnection.execAsync(`ATTACH ':memory:' AS ${schemaName}`);
+  await backupDatabaseAsync({
+    sourceDatabase: source,
+    destDatabase: liveConnection,
+    destDatabaseName: schemaName,
+  });
+}
+
 /** In memory, since a page cannot read or write SQLite's files. */
 async function createTemporaryDatabase() {
-  const chunks = [];
-  let connection = null;
-
-  async function open() {
-    connection ??= await openInMemory(chunks);
-    return connection;
-  }
-
-  return {
-    open,
-    async write(bytes) {
-      chunks.push(bytes);
-    },
-    async copyFrom(liveConnection) {
-      await liveConnection.execAsync('VACUUM');
-      const bytes = await liveConnection.serializeAsync();
-      return {
-        size: bytes.length,
-        read: async (offset, length) => bytes.slice(offset, offset + length),
-      };
-    },
-    async attachTo(liveConnection, schemaName) {
-      await liveConnection.execAsync(`ATTACH ':memory:' AS ${schemaName}`);
-      await backupDatabaseAsync({
-        sourceDatabase: await open(),
-        destDatabase: liveConnection,
-        destDatabaseName: schemaName,
-      });
-    },
-    delete: async () => connection?.closeAsync(),
-  };
+  return createInMemoryDatabase({ openChunks, copyToBytes, attachDatabase });
 }
 
 /** Real expo-sqlite. A browser cannot rename its file, so `archive` moves on to a new one. */

@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 import initSqlJs from 'sql.js';
 import { attachDatabase, copyDatabase } from '../../src/services/databaseFiles';
+import { createInMemoryDatabase } from '../createInMemoryDatabase';
 
 /** Wraps a sql.js database in the part of expo-sqlite's API that the app calls. */
 function createConnection(sqlDatabase) {
@@ -50,34 +51,23 @@ async function openDatabase(bytes) {
   return createConnection(new Database(bytes));
 }
 
+async function copyToBytes(liveConnection) {
+  const copy = await openDatabase();
+  try {
+    await copyDatabase(liveConnection, copy);
+    return serializeDatabase(copy);
+  } finally {
+    await copy.closeAsync();
+  }
+}
+
 /** sql.js keeps its databases in one virtual file system, so the phone's statements work on them. */
 async function createTemporaryDatabase() {
-  const chunks = [];
-  let connection = null;
-
-  async function open() {
-    connection ??= await openDatabase(Buffer.concat(chunks.splice(0)));
-    return connection;
-  }
-
-  return {
-    open,
-    async write(bytes) {
-      chunks.push(bytes);
-    },
-    async copyFrom(liveConnection) {
-      await copyDatabase(liveConnection, await open());
-      const bytes = connection.sqlDatabase.export();
-      return {
-        size: bytes.length,
-        read: async (offset, length) => bytes.slice(offset, offset + length),
-      };
-    },
-    async attachTo(liveConnection, schemaName) {
-      await attachDatabase(liveConnection, await open(), schemaName);
-    },
-    delete: async () => connection?.closeAsync(),
-  };
+  return createInMemoryDatabase({
+    openChunks: chunks => openDatabase(Buffer.concat(chunks)),
+    copyToBytes,
+    attachDatabase,
+  });
 }
 
 /**
