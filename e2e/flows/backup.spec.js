@@ -1,5 +1,6 @@
 import { chooseBackupFile } from '../support/backupFiles';
 import { expect, test } from '../support/fixtures';
+import { tapButton } from '../support/proposalScreens';
 
 test('backs up, then restores into an empty app', async ({
   page,
@@ -7,20 +8,19 @@ test('backs up, then restores into an empty app', async ({
   evaluateServices,
   t,
 }) => {
-  const tapButton = name => page.getByRole('button', { name }).tap();
   await openApp({ isDemo: true });
-  await tapButton('Settings');
-  await tapButton(/^Back up,/);
+  await tapButton(page, 'Settings');
+  await tapButton(page, /^Back up,/);
   const downloadEvent = page.waitForEvent('download');
-  await tapButton('Back up now');
+  await tapButton(page, 'Back up now');
   const backupPath = await (await downloadEvent).path();
-  await tapButton('Yes, it’s saved');
+  await tapButton(page, 'Yes, it’s saved');
   await expect(page.getByText('All your work is backed up.')).toBeVisible();
 
   await openApp();
-  await tapButton('Restore a backup');
+  await tapButton(page, 'Restore a backup');
   await chooseBackupFile({ page, t }, backupPath);
-  await tapButton('Restore this backup');
+  await tapButton(page, 'Restore this backup');
   await expect(page.getByText('Backup restored')).toBeVisible();
   await openApp();
 

@@ -1,10 +1,9 @@
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/proposalScreens';
 
 const LEFT_SWIPE = { deltaX: -200 };
 
-const getButton = (page, name) => page.getByRole('button', { name });
-
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use({ reducedMotion: 'reduce' });
 
 test.beforeEach(async ({ page, openApp, swipe }) => {
   await openApp({ isDemo: true });

@@ -1,14 +1,11 @@
-import path from 'node:path';
 import { expect, test } from '../support/fixtures';
-
-const LOGO_PATH = path.join(__dirname, '../../src/assets/icon.png');
+import { chooseLogo, getButton, getField } from '../support/proposalScreens';
 
 test('a first proposal is written, shared, marked Sent and kept after a restart', async ({
   page,
   openApp,
+  t,
 }) => {
-  const getButton = name => page.getByRole('button', { name, exact: true });
-  const getField = name => page.getByRole('textbox', { name, exact: true });
   const pdfPage = page.frameLocator('[title="PDF page 1"]');
 
   async function expectCompletePdf() {
@@ -28,58 +25,57 @@ test('a first proposal is written, shared, marked Sent and kept after a restart'
 
   await test.step('sender', async () => {
     await openApp();
-    await getButton('Create a proposal').tap();
-    const fileChooser = page.waitForEvent('filechooser');
-    await getButton('Add logo').tap();
-    await (await fileChooser).setFiles(LOGO_PATH);
-    await expect(getButton('Replace logo')).toBeVisible();
-    await getField('Company name').fill('Northline Studio');
-    await getField('Tax rate').fill('20');
-    await getButton('Create profile').tap();
-    await getButton('Next').tap();
+    await getButton(page, 'Create a proposal').tap();
+    await chooseLogo({ page, t });
+    await expect(getButton(page, 'Replace logo')).toBeVisible();
+    await getField(page, 'Company name').fill('Northline Studio');
+    await getField(page, 'Tax rate').fill('20');
+    await getButton(page, 'Create profile').tap();
+    await getButton(page, 'Next').tap();
   });
 
   await test.step('client', async () => {
-    await getField('Project title').fill('Website redesign');
-    await getField('Client name').fill('Harbor Coffee Co.');
-    await getButton('Next').tap();
+    await getField(page, 'Project title').fill('Website redesign');
+    await getField(page, 'Client name').fill('Harbor Coffee Co.');
+    await getButton(page, 'Next').tap();
   });
 
   await test.step('scope', async () => {
-    await getButton('Bullet in Scope').tap();
+    await getButton(page, 'Bullet in Scope').tap();
     await page.keyboard.type('Twelve page layouts');
-    await expect(getField('Scope')).toHaveValue('- Twelve page layouts');
-    await getButton('Next').tap();
+    await expect(getField(page, 'Scope')).toHaveValue('- Twelve page layouts');
+    await getButton(page, 'Next').tap();
   });
 
   await test.step('items', async () => {
-    await getButton('Add item').tap();
-    await getField('Description').fill('Interface design');
-    await getField('Quantity').fill('2');
-    await getField('Unit price').fill('150');
-    await getButton('Done').tap();
-    await getButton('Next').tap();
+    await getButton(page, 'Add item').tap();
+    await getField(page, 'Description').fill('Interface design');
+    await getField(page, 'Quantity').fill('2');
+    await getField(page, 'Unit price').fill('150');
+    await getButton(page, 'Done').tap();
+    await getButton(page, 'Next').tap();
   });
 
   await test.step('terms', async () => {
-    await getField('Terms').fill('Payment within 14 days.');
-    await getButton('Preview PDF').tap();
+    await getField(page, 'Terms').fill('Payment within 14 days.');
+    await getButton(page, 'Preview PDF').tap();
   });
 
   await test.step('preview and share', async () => {
     await expect(page.getByText('PR-0001.pdf')).toBeVisible();
     await expectCompletePdf();
-    await getButton('Share').tap();
-    await getButton('Mark as sent').tap();
+    await getButton(page, 'Share').tap();
+    await getButton(page, 'Mark as sent').tap();
     await expect(page.getByText('Marked as sent')).toBeVisible();
   });
 
   await test.step('restart', async () => {
     await openApp();
     await getButton(
+      page,
       /^Website redesign, Harbor Coffee Co\., £360\.00, Sent/,
     ).tap();
-    await getButton('Preview PDF').tap();
+    await getButton(page, 'Preview PDF').tap();
     await expectCompletePdf();
   });
 });

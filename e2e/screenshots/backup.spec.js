@@ -25,7 +25,7 @@ function pauseNextExport(services) {
 
 function createActions({ page, captureScreen, t }) {
   return {
-    tapButton: key =>
+    tapButtonByKey: key =>
       page.getByRole('button', { name: new RegExp(`^${t(key)}(,|$)`) }).tap(),
     async captureState(screenName, visibleKey) {
       await expect(page.getByText(t(visibleKey))).toBeVisible();
@@ -41,7 +41,11 @@ test('backup and CSV export', async ({
   evaluateServices,
   t,
 }) => {
-  const { tapButton, captureState } = createActions({ page, captureScreen, t });
+  const { tapButtonByKey, captureState } = createActions({
+    page,
+    captureScreen,
+    t,
+  });
   await openApp({
     isDemo: true,
     configureServices: services => {
@@ -50,16 +54,16 @@ test('backup and CSV export', async ({
   });
   await captureState('backup-reminder', 'backup.reminder');
 
-  await tapButton('history.settings');
-  await tapButton('settings.data.exportCsv');
+  await tapButtonByKey('history.settings');
+  await tapButtonByKey('settings.data.exportCsv');
   await captureState('backup-csv', 'backup.csv.note');
 
-  await tapButton('common.back');
-  await tapButton('settings.data.backUp');
+  await tapButtonByKey('common.back');
+  await tapButtonByKey('settings.data.backUp');
   await captureState('backup', 'backup.create.status.changed');
 
   await evaluateServices(pauseNextExport);
-  await tapButton('backup.create.action');
+  await tapButtonByKey('backup.create.action');
   await captureState('backup-progress', 'backup.create.progress');
 
   await evaluateServices(services => services.resumeExport());
@@ -67,32 +71,36 @@ test('backup and CSV export', async ({
 });
 
 test('restore', async ({ page, openApp, captureScreen, t }) => {
-  const { tapButton, captureState } = createActions({ page, captureScreen, t });
+  const { tapButtonByKey, captureState } = createActions({
+    page,
+    captureScreen,
+    t,
+  });
   await openApp();
-  await tapButton('history.settings');
-  await tapButton('settings.data.exportCsv');
+  await tapButtonByKey('history.settings');
+  await tapButtonByKey('settings.data.exportCsv');
   await captureState('backup-csv-empty', 'backup.csv.empty.title');
 
-  await tapButton('common.back');
-  await tapButton('startup.restore');
+  await tapButtonByKey('common.back');
+  await tapButtonByKey('startup.restore');
   await captureState('restore', 'backup.restore.intro.title');
 
   await chooseBackupFile({ page, t }, TRUNCATED_FILE);
   await captureState('restore-refused', 'errors.BACKUP_TRUNCATED');
 
   await chooseBackupFile({ page, t }, BACKUP_PATH);
-  await tapButton('backup.restore.action');
+  await tapButtonByKey('backup.restore.action');
   await captureState('restore-done', 'backup.restore.done');
 
   await expect(page.getByText(t('backup.restore.done'))).not.toBeInViewport();
-  await tapButton('history.settings');
-  await tapButton('startup.restore');
+  await tapButtonByKey('history.settings');
+  await tapButtonByKey('startup.restore');
   await captureState('restore-undo', 'backup.restore.undo.row');
 
-  await tapButton('backup.restore.undo.row');
+  await tapButtonByKey('backup.restore.undo.row');
   await captureState('restore-review', 'backup.restore.warning');
 
-  await tapButton('backup.restore.action');
+  await tapButtonByKey('backup.restore.action');
   await captureState(
     'restore-confirmation',
     'backup.restore.confirmation.title',

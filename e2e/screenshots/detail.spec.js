@@ -9,7 +9,7 @@ import {
   tapButton,
 } from '../support/proposalScreens';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use({ reducedMotion: 'reduce' });
 
 test('sent proposal', async ({ page, openApp, captureScreen, t }) => {
   await openApp({ isDemo: true });

@@ -64,7 +64,7 @@ test('empty and failed lists', async ({
 
 test('save as template', async ({ page, openApp, captureScreen, t }) => {
   await openApp({ isDemo: true });
-  await openProposal({ page, t }, 'Booking app');
+  await openProposal({ page }, 'Booking app');
 
   await tapButton(page, t('common.moreActions'));
   await tapButton(page, t('detail.actions.saveTemplate'));

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { tapButton } from '../support/proposalScreens';
 
 test('paywall states', async ({
   page,
@@ -58,7 +59,7 @@ test('legal documents', async ({ page, openApp, captureScreen, t }) => {
   await page.getByRole('button', { name: t('premium.terms.title') }).tap();
   await expect(page.getByText(t('premium.terms.summary'))).toBeVisible();
   await captureScreen('premium-terms');
-  await page.getByRole('button', { name: t('common.back'), exact: true }).tap();
+  await tapButton(page, t('common.back'));
 
   await page.getByRole('button', { name: t('premium.privacy.title') }).tap();
   await expect(page.getByText(t('premium.privacy.summary'))).toBeVisible();

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { openProposal, tapButton } from '../support/proposalScreens';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use({ reducedMotion: 'reduce' });
 
 test('PDF preview', async ({
   page,

@@ -1,13 +1,8 @@
-import path from 'node:path';
 import { expect, test } from '../support/fixtures';
+import { chooseLogo, getButton } from '../support/proposalScreens';
 
-const LOGO_PATH = path.join(__dirname, '../../src/assets/icon.png');
 const LONG_NAME =
   'Architektur- und Ingenieurgemeinschaft Sonnenschein, Müller-Lüdenscheid & Söhne';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function scrollToTop(locator) {
   return locator.evaluate(element => element.scrollIntoView());
@@ -56,9 +51,7 @@ test('first profile', async ({
   await captureScreen('profile-new-invalid');
 
   await page.getByLabel(t('profiles.form.name')).fill(LONG_NAME);
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, t('profiles.logo.add')).tap();
-  await (await fileChooser).setFiles(LOGO_PATH);
+  await chooseLogo({ page, t });
   await evaluateServices(({ logoPicker }) => {
     logoPicker.pickLogo = async () => ({ status: 'denied' });
   });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { failNextDatabaseOpen } from '../support/serviceFaults';
+import { failNextDatabaseOpen } from '../support/databaseFaults';
 
 test('database cannot be opened', async ({
   page,

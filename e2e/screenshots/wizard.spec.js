@@ -4,10 +4,8 @@ import {
   failDatabaseWrites,
 } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
-import { getField } from '../support/proposalScreens';
+import { getButton, getField } from '../support/proposalScreens';
 
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 const getStep = (page, step) => page.getByRole('tab').nth(step - 1);
 
 async function editDemoDraft({ page, openApp, t }) {

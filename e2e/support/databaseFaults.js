@@ -1,5 +1,13 @@
 // These functions run in the page, so they can refer only to their parameters.
 
+export function failNextDatabaseOpen({ databaseDriver }) {
+  const { open } = databaseDriver;
+  databaseDriver.open = async () => {
+    databaseDriver.open = open;
+    throw new Error('Injected failure in databaseDriver.open');
+  };
+}
+
 /** Pass it as `configureServices`, so that the functions below can reach the connection. */
 export function exposeDatabaseConnection({ databaseDriver }) {
   const { open } = databaseDriver;
