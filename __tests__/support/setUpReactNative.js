@@ -31,6 +31,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// On a slow machine, a toast could otherwise expire before its assertion.
+jest.mock('react-native-toast-message', () => {
+  const toastModule = jest.requireActual('react-native-toast-message');
+  const { show } = toastModule.default;
+  toastModule.default.show = options => show({ ...options, autoHide: false });
+  return toastModule;
+});
+
 setUpTests();
 
 // The automatic cleanup yields first, which lets a list's timer fire outside `act`.
