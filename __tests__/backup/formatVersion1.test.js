@@ -64,12 +64,12 @@ test.each([
   ['signature', 'M40 200L40 200L200 80L380 220'],
   ['since replaced logo', NORTHLINE_LOGO_DATA_URI],
 ])('prints the signed copy with its %s', async (_description, expectedText) => {
-  const { services, runThunk, selectRows } = await restoreVersion1();
+  const { exportHtml, selectRows } = await restoreVersion1();
   const [{ id: decisionId }] = await selectRows(
     "SELECT id FROM decision WHERE signature ->> 'signerName' = 'Maya Okafor'",
   );
 
-  const { uri } = await runThunk(exportRevisionPdf({ decisionId }));
+  const html = await exportHtml(exportRevisionPdf({ decisionId }));
 
-  expect(services.pdfPrinter.jobsByUri.get(uri).html).toContain(expectedText);
+  expect(html).toContain(expectedText);
 });

@@ -1,15 +1,15 @@
-import { assert, integer, property } from 'fast-check';
+import fc from 'fast-check';
 import {
   darkenUntilLegible,
   getContrastRatio,
   getTextColorOn,
   mixColors,
 } from '../../src/domain/colors';
+import { PROPERTY_OPTIONS } from '../support/arbitraries';
 
-const hexColors = integer({ min: 0, max: 0xffffff }).map(
-  value => `#${value.toString(16).padStart(6, '0')}`,
-);
-const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
+const hexColorArbitrary = fc
+  .integer({ min: 0, max: 0xffffff })
+  .map(value => `#${value.toString(16).padStart(6, '0')}`);
 
 test.each([
   ['#000000', '#FFFFFF', 21],
@@ -32,13 +32,13 @@ test.each([
 });
 
 test('finds a legible text color on any background', () => {
-  assert(
-    property(hexColors, hex => {
+  fc.assert(
+    fc.property(hexColorArbitrary, hex => {
       expect(getContrastRatio(getTextColorOn(hex), hex)).toBeGreaterThanOrEqual(
         4.5,
       );
     }),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 500 },
   );
 });
 
@@ -47,12 +47,12 @@ test('does not darken a color that is legible', () => {
 });
 
 test('darkens any color until it is legible on a light background', () => {
-  assert(
-    property(hexColors, hex => {
+  fc.assert(
+    fc.property(hexColorArbitrary, hex => {
       expect(
         getContrastRatio(darkenUntilLegible(hex, '#ECECEC'), '#ECECEC'),
       ).toBeGreaterThanOrEqual(4.5);
     }),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 500 },
   );
 });

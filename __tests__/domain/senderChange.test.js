@@ -24,7 +24,15 @@ test.each([
 test('replaces every sender default when no group is kept', () => {
   expect(createSenderChanges(nextProfile, [])).toEqual({
     profileId: 'next',
-    ...getSenderDefaults(nextProfile),
+    currency: 'USD',
+    taxRate: '0',
+    taxName: null,
+    secondTaxName: null,
+    secondTaxRate: null,
+    pricesIncludeTax: false,
+    taxNote: null,
+    terms: 'Net 7.',
+    paymentDetails: null,
   });
 });
 

@@ -6,11 +6,6 @@ import { updateProfile } from '../../src/store/slices/profilesSlice';
 import { exportProposalPdf } from '../../src/store/thunks/exportThunks';
 import { createTestStore } from '../support/storeFixtures';
 
-async function exportHtml({ runThunk, services }, proposalId) {
-  const { uri } = await runThunk(exportProposalPdf(proposalId));
-  return services.pdfPrinter.jobsByUri.get(uri).html;
-}
-
 test('refreshes the sender snapshot at each export', async () => {
   const { addProposal, getProposal, runThunk } = await createTestStore();
   const { id, profileId } = await addProposal({ status: 'Sent' });
@@ -43,7 +38,9 @@ test('embeds the logo as a data URI', async () => {
   await testStore.addProfile({ pickedLogoUri: PICKED_LOGO_URI });
   const { id } = await testStore.addProposal();
 
-  expect(await exportHtml(testStore, id)).toContain(PICKED_LOGO_URI);
+  expect(await testStore.exportHtml(exportProposalPdf(id))).toContain(
+    PICKED_LOGO_URI,
+  );
 });
 
 test('skips a logo whose file is missing', async () => {
@@ -51,7 +48,9 @@ test('skips a logo whose file is missing', async () => {
   await testStore.addProfile({ logoUri: 'missing.png' });
   const { id } = await testStore.addProposal();
 
-  expect(await exportHtml(testStore, id)).not.toContain('<img');
+  expect(await testStore.exportHtml(exportProposalPdf(id))).not.toContain(
+    '<img',
+  );
 });
 
 test('prints the next revision number on a draft that was sent before', async () => {
@@ -60,7 +59,9 @@ test('prints the next revision number on a draft that was sent before', async ()
 
   await testStore.editProposal(id, { title: 'Booking app' });
 
-  expect(await exportHtml(testStore, id)).toContain('Revision 2');
+  expect(await testStore.exportHtml(exportProposalPdf(id))).toContain(
+    'Revision 2',
+  );
 });
 
 test('prints the date of sending, not that of an earlier or later export', async () => {
@@ -69,12 +70,12 @@ test('prints the date of sending, not that of an earlier or later export', async
     createFakeServices({ getCurrentDate: () => currentDate }),
   );
   const { id } = await testStore.addProposal();
-  await exportHtml(testStore, id);
+  await testStore.exportHtml(exportProposalPdf(id));
   currentDate = new Date(2027, 0, 11, 12);
   await testStore.markProposal(id, 'Sent');
   currentDate = new Date(2027, 0, 14, 12);
 
-  const html = await exportHtml(testStore, id);
+  const html = await testStore.exportHtml(exportProposalPdf(id));
 
   expect(html.match(/\d+ Jan 2027/g)).toEqual(['11 Jan 2027']);
 });

@@ -16,18 +16,13 @@ import { createLineItem, createTestStore } from '../support/storeFixtures';
 /** Stores a proposal of £100.00 with a logo, signed by Maya Okafor. */
 async function createSignedProposal() {
   const testStore = await createTestStore();
-  const { runThunk, services } = testStore;
+  const { runThunk, exportHtml } = testStore;
   await testStore.addProfile({ pickedLogoUri: PICKED_LOGO_URI });
   const { id, profileId } = await testStore.addProposal({ status: 'Sent' });
   await testStore.markProposal(id, 'Accepted', {
     signature: createSampleSignature(),
   });
   const [sending, acceptance] = await runThunk(loadTimeline(id));
-
-  async function exportHtml(exportAction) {
-    const { uri } = await runThunk(exportAction);
-    return services.pdfPrinter.jobsByUri.get(uri).html;
-  }
 
   return {
     ...testStore,

@@ -40,3 +40,14 @@ export async function injectWriteFailure(
   };
   return fault;
 }
+
+/** Makes the next `getAllAsync` whose statement contains `sqlFragment` fail. */
+export async function injectReadFailure({ databaseDriver }, sqlFragment = '') {
+  const connection = await databaseDriver.open();
+  const { getAllAsync } = connection;
+  connection.getAllAsync = async (sql, parameters) => {
+    if (!sql.includes(sqlFragment)) return getAllAsync(sql, parameters);
+    connection.getAllAsync = getAllAsync;
+    throw new Error(`Injected failure of sql=${sql}`);
+  };
+}

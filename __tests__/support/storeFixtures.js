@@ -25,6 +25,13 @@ export function createLineItem(fields) {
   };
 }
 
+/** Returns the lines "Line 1" to "Line `lineCount`". */
+export function createNumberedLines(lineCount) {
+  return Array.from({ length: lineCount }, (_value, index) =>
+    createLineItem({ description: `Line ${index + 1}` }),
+  );
+}
+
 /**
  * Starts a store on `services`, with helpers that go through the real thunks.
  * A screen test arranges its data here and then renders the app on the same services.
@@ -70,6 +77,12 @@ export async function createTestStore(services = createFakeServices()) {
     return getProposal(id);
   }
 
+  /** Runs a thunk that exports a PDF, and returns the HTML that it printed. */
+  async function exportHtml(exportThunk) {
+    const { uri } = await runThunk(exportThunk);
+    return services.pdfPrinter.jobsByUri.get(uri).html;
+  }
+
   async function selectRows(sql, parameters) {
     const connection = await services.databaseDriver.open();
     return connection.getAllAsync(sql, parameters);
@@ -84,6 +97,7 @@ export async function createTestStore(services = createFakeServices()) {
     getProposal,
     editProposal,
     markProposal,
+    exportHtml,
     selectRows,
   };
 }

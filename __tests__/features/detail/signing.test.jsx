@@ -5,7 +5,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { updateProfile } from '../../../src/store/slices/profilesSlice';
 import { updateDocumentOptions } from '../../../src/store/slices/proposalsSlice';
-import { pressButton } from '../../support/controls';
+import { fillField, pressButton } from '../../support/controls';
 import { injectWriteFailure } from '../../support/databaseFaults';
 import {
   getSharedJob,
@@ -23,7 +23,7 @@ async function renderSignatureStep() {
 }
 
 async function fillNameAndSignature() {
-  await userEvent.paste(screen.getByLabelText('Your name'), 'Maya Okafor');
+  await fillField('Your name', 'Maya Okafor');
   await act(async () =>
     fireGestureHandler(getByGestureTestId('signature-gesture'), [
       { x: 10, y: 20 },

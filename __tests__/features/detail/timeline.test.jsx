@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createSampleSignature } from '../../../dev/samples/signature';
 import { pressButton } from '../../support/controls';
+import { injectReadFailure } from '../../support/databaseFaults';
 import {
   findShownJob,
   getSharedJob,
@@ -89,15 +90,9 @@ test('keeps a signature, with the date of the correction, when the decision is c
 
 test('shows the events on Retry after a failed read', async () => {
   const { services } = await storeProposal({ status: 'Sent' });
-  const connection = await services.databaseDriver.open();
-  const { getAllAsync } = connection;
-  connection.getAllAsync = (sql, parameters) =>
-    sql.includes('FROM decision')
-      ? Promise.reject(new Error('Read failed'))
-      : getAllAsync(sql, parameters);
+  await injectReadFailure(services, 'FROM decision');
   await openDetail(services);
   await screen.findByText('The timeline couldn’t be loaded.');
-  connection.getAllAsync = getAllAsync;
 
   await pressButton('Retry');
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { STATUS } from '../../../src/domain/status';
 import { pressButton } from '../../support/controls';
+import { injectReadFailure } from '../../support/databaseFaults';
 import { createSentHistory } from '../../support/historyFixtures';
 import { createTestServices, renderApp } from '../../support/renderApp';
 
@@ -8,14 +9,7 @@ import { createTestServices, renderApp } from '../../support/renderApp';
 async function renderHistoryWithFailedPage() {
   const services = createTestServices();
   await createSentHistory(Array(32).fill({ status: STATUS.DRAFT }), services);
-  const connection = await services.databaseDriver.open();
-  const { getAllAsync } = connection;
-  connection.getAllAsync = async (sql, parameters) => {
-    if (!sql.includes('(updatedAt, number) <'))
-      return getAllAsync(sql, parameters);
-    connection.getAllAsync = getAllAsync;
-    throw new Error('Injected failure of a summary page');
-  };
+  await injectReadFailure(services, '(updatedAt, number) <');
   await renderApp(services);
 }
 

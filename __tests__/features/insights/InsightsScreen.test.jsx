@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton, selectPickerOption } from '../../support/controls';
+import { injectReadFailure } from '../../support/databaseFaults';
 import { renderHistory } from '../../support/historyScreen';
 
 const HISTORY = [
@@ -76,10 +77,7 @@ describe('figures', () => {
 
   test('a failed read can be retried', async () => {
     const { services } = await renderHistory(HISTORY);
-    const connection = await services.databaseDriver.open();
-    jest
-      .spyOn(connection, 'getAllAsync')
-      .mockRejectedValueOnce(new Error('Read failed'));
+    await injectReadFailure(services);
     await pressButton(/^Insights/);
 
     await pressButton('Retry');

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../support/controls';
-import { injectWriteFailure } from '../../support/databaseFaults';
+import {
+  injectReadFailure,
+  injectWriteFailure,
+} from '../../support/databaseFaults';
 import { createLibraryStore } from '../../support/libraryFixtures';
 import { createTestServices, renderApp } from '../../support/renderApp';
 
@@ -122,10 +125,7 @@ test('loads a list on Retry after a failed read', async () => {
   await library.addToLibrary();
   await renderApp(library.services);
   await pressButton('Settings');
-  const connection = await library.services.databaseDriver.open();
-  jest
-    .spyOn(connection, 'getAllAsync')
-    .mockRejectedValueOnce(new Error('Injected read failure'));
+  await injectReadFailure(library.services);
   await pressButton('Saved clients');
 
   await pressButton('Retry');

@@ -3,7 +3,10 @@ import { fillField, pressButton } from '../../support/controls';
 import { createLibraryStore } from '../../support/libraryFixtures';
 import { createTestServices } from '../../support/renderApp';
 import { renderItemsStep } from '../../support/renderItemsStep';
-import { createLineItem } from '../../support/storeFixtures';
+import {
+  createLineItem,
+  createNumberedLines,
+} from '../../support/storeFixtures';
 import { renderWizard } from '../../support/wizardScreens';
 
 const FERN_BIKES = {
@@ -33,12 +36,6 @@ beforeEach(async () => {
   });
   await library.addToLibrary({ clientName: 'Café Müller' });
 });
-
-function createNumberedLines(lineCount) {
-  return Array.from({ length: lineCount }, (_value, index) =>
-    createLineItem({ description: `Part ${index}` }),
-  );
-}
 
 describe('clients', () => {
   async function openClientStep() {

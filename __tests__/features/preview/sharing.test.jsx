@@ -1,6 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { saveSettings } from '../../../src/store/slices/settingsSlice';
-import { pressButton } from '../../support/controls';
+import { fillField, pressButton } from '../../support/controls';
 import { dumpDatabase } from '../../support/databaseFaults';
 import {
   findShownJob,
@@ -42,7 +42,7 @@ test('shows and shares the new price and order after an edit', async () => {
   await pressButton('Back');
   await pressButton('Edit');
   await pressButton(/^Workshop/);
-  await userEvent.paste(screen.getByLabelText('Unit price'), '120');
+  await fillField('Unit price', '120');
   await pressButton('Done');
   fireEvent(
     await screen.findByRole('button', { name: /^Storefront/ }),

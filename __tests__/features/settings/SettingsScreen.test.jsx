@@ -1,7 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { saveSettings } from '../../../src/store/slices/settingsSlice';
 import { createAccount } from '../../support/accountFixtures';
-import { pressButton, selectPickerOption } from '../../support/controls';
+import {
+  fillField,
+  pressButton,
+  selectPickerOption,
+} from '../../support/controls';
 import { injectWriteFailure } from '../../support/databaseFaults';
 import { renderApp } from '../../support/renderApp';
 import { changeAppState } from '../../support/systemEvents';
@@ -57,7 +61,7 @@ describe('numbering', () => {
     await openSettings({ settings: { nextNumber: 50 } });
     await pressButton('Next number, PR-0050');
 
-    await userEvent.paste(screen.getByLabelText('Next number'), '1');
+    await fillField('Next number', '1');
 
     expect(await screen.findByText('PR-0002')).toBeOnTheScreen();
     expect(screen.getByText(/already used are skipped/)).toBeOnTheScreen();
@@ -80,8 +84,8 @@ describe('numbering', () => {
   test('saves the prefix and the next number', async () => {
     await openSettings();
     await pressButton('Prefix, PR-');
-    await userEvent.paste(screen.getByLabelText('Prefix'), 'Q/2027/');
-    await userEvent.paste(screen.getByLabelText('Next number'), '120');
+    await fillField('Prefix', 'Q/2027/');
+    await fillField('Next number', '120');
 
     await pressButton('Save');
 
@@ -93,7 +97,7 @@ describe('numbering', () => {
   test('keeps the input when the write fails', async () => {
     const services = await openSettings();
     await pressButton('Prefix, PR-');
-    await userEvent.paste(screen.getByLabelText('Prefix'), 'Q-');
+    await fillField('Prefix', 'Q-');
     await injectWriteFailure(services);
 
     await pressButton('Save');

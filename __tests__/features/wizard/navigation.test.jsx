@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { fillField, pressButton } from '../../support/controls';
-import { dumpDatabase } from '../../support/databaseFaults';
+import { dumpDatabase, injectReadFailure } from '../../support/databaseFaults';
 import { findShownJob } from '../../support/proposalScreens';
 import { triggerSystemBack } from '../../support/systemEvents';
 import {
@@ -135,10 +135,7 @@ test('reopens a finished proposal at step 1', async () => {
 test('offers Retry when the proposal cannot be read', async () => {
   const { services } = await renderWizard();
   await pressButton('Close');
-  const connection = await services.databaseDriver.open();
-  jest
-    .spyOn(connection, 'getAllAsync')
-    .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  await injectReadFailure(services);
   await pressButton('Edit');
 
   await pressButton('Retry');

@@ -6,6 +6,7 @@ import {
 } from '@testing-library/react-native';
 import { saveTemplate } from '../../../src/store/slices/librarySlice';
 import { fillField, pressButton } from '../../support/controls';
+import { getSharedJob } from '../../support/proposalScreens';
 import { createTestServices, renderApp } from '../../support/renderApp';
 import { createTestStore } from '../../support/storeFixtures';
 import { renderWizard } from '../../support/wizardScreens';
@@ -85,8 +86,7 @@ test('a saved template and a past client reach the share sheet in six taps', asy
   await waitFor(() =>
     expect(services.fileSharing.shareFile).toHaveBeenCalled(),
   );
-  const [{ uri }] = services.fileSharing.shareFile.mock.lastCall;
-  expect(services.pdfPrinter.jobsByUri.get(uri)).toMatchObject({
+  expect(getSharedJob(services)).toMatchObject({
     fileName: 'PR-0002.pdf',
     html: expect.stringContaining('hello@harbor.example'),
   });

@@ -4,6 +4,7 @@
  */
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../../support/controls';
+import { findShownJob } from '../../support/proposalScreens';
 import { createTestServices } from '../../support/renderApp';
 import { createTestStore } from '../../support/storeFixtures';
 import { renderWizard } from '../../support/wizardScreens';
@@ -66,10 +67,7 @@ test.each([
     }
     await pressButton('Preview PDF');
 
-    const { uri } = (await screen.findByTestId('pdf-view')).props;
-    expect(services.pdfPrinter.jobsByUri.get(uri).html).toContain(
-      '31 Mar 2027',
-    );
+    expect((await findShownJob(services)).html).toContain('31 Mar 2027');
     expect((await getStoredProposal()).validUntil).toBe('2027-03-31');
   },
 );

@@ -3,7 +3,7 @@ import { createSections } from '../../../../dev/samples/builders';
 import { fillFields, pressButton } from '../../../support/controls';
 import { renderItemsStep } from '../../../support/renderItemsStep';
 import { recordRenders } from '../../../support/renderProfiler';
-import { createLineItem } from '../../../support/storeFixtures';
+import { createNumberedLines } from '../../../support/storeFixtures';
 
 jest.mock('../../../../src/components/proposal/LineItemSummary', () =>
   require('../../../support/renderProfiler').profileModule(
@@ -24,9 +24,7 @@ jest.mock('../../../../src/components/proposal/TotalsSummary', () =>
   ),
 );
 
-const lineItems = Array.from({ length: 500 }, (_, index) =>
-  createLineItem({ description: `Line ${index + 1}` }),
-);
+const lineItems = createNumberedLines(500);
 let step;
 
 beforeEach(async () => {
