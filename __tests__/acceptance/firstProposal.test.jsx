@@ -3,14 +3,15 @@ import { PICKED_LOGO_URI } from '../../dev/fakes/createFakeServices';
 import { fillField, fillFields, pressButton } from '../support/controls';
 import { dumpDatabase } from '../support/databaseFaults';
 import { findShownJob, renderDetail } from '../support/proposalScreens';
-import { createTestServices, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { addItem } from '../support/renderItemsStep';
-import { createLineItem, createTestStore } from '../support/storeFixtures';
+import { createScreenStore } from '../support/screenFixtures';
+import { createLineItem } from '../support/storeFixtures';
 import { getStepTab, launchAndEdit } from '../support/wizardScreens';
 
 /** Launches the app with one profile, and completes steps 1 and 2 of a new proposal. */
 async function startProposal(profileFields) {
-  const { addProfile, services } = await createTestStore(createTestServices());
+  const { addProfile, services } = await createScreenStore();
   await addProfile(profileFields);
   const app = await renderApp(services);
   await pressButton('Create a proposal');
@@ -84,7 +85,7 @@ test('4. Draft resume: a draft left at step 3 reopens there with its data after 
 });
 
 test('5. PDF export: the PDF has the logo, sender, client, items, totals and terms, and is named by number', async () => {
-  const testStore = await createTestStore(createTestServices());
+  const testStore = await createScreenStore();
   await testStore.addProfile({
     pickedLogoUri: PICKED_LOGO_URI,
     defaultTaxRate: '20',

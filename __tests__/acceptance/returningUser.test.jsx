@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import {
-  createAccount,
-  createAccountAtFreeLimit,
-  renderAppAtFreeLimit,
-} from '../support/accountFixtures';
-import { fillField, pressButton } from '../support/controls';
+import { fillField, pressButton, runRowAction } from '../support/controls';
 import { dumpDatabase } from '../support/databaseFaults';
-import { runRowAction } from '../support/historyScreen';
 import { renderApp } from '../support/renderApp';
+import {
+  createScreenStore,
+  createStoreAtFreeLimit,
+  renderAppAtFreeLimit,
+} from '../support/screenFixtures';
 import { createLineItem } from '../support/storeFixtures';
 
 test('7. Free proposal limit: the paywall opens at three proposals, and a deletion allows another', async () => {
@@ -58,7 +57,7 @@ test('8. Premium unlock: a purchase allows a fourth proposal and a second profil
 });
 
 test('9. Profile in use: deleting a profile that two proposals use is blocked, with the count', async () => {
-  const { services, addProposal, selectRows } = await createAccount();
+  const { services, addProposal, selectRows } = await createScreenStore();
   await addProposal();
   await addProposal();
   await renderApp(services);
@@ -77,7 +76,7 @@ test('9. Profile in use: deleting a profile that two proposals use is blocked, w
 
 test('10. Duplicate: accepted PR-0002 gives a draft with the next number and the same items', async () => {
   const { services, addProposal, getProposal, selectRows } =
-    await createAccount();
+    await createScreenStore();
   const lines = [
     { description: 'Workshop', quantity: '2', unit: 'days', unitPrice: 90000 },
     {
@@ -107,7 +106,7 @@ test('10. Duplicate: accepted PR-0002 gives a draft with the next number and the
 });
 
 test('11. Offline purchase: an error toast appears and nothing changes', async () => {
-  const { services } = await createAccountAtFreeLimit();
+  const { services } = await createStoreAtFreeLimit();
   services.billing.setUnavailable(true);
   await renderApp(services);
   await pressButton('New proposal');

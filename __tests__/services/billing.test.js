@@ -5,7 +5,7 @@ import {
   createFakePlayStoreModule,
 } from '../../dev/fakes/fakeStoreBillingModule';
 import { createStoreBilling } from '../../src/services/billing';
-import { STORE_UNAVAILABLE_ERROR } from './billingFixtures';
+import { STORE_UNAVAILABLE_ERROR } from '../support/billingFixtures';
 
 let mockNativeModule;
 

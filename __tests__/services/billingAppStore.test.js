@@ -1,7 +1,7 @@
 import {
   STORE_UNAVAILABLE_ERROR,
   setUpAppStoreBilling,
-} from './billingFixtures';
+} from '../support/billingFixtures';
 
 test('purchases the product of the chosen package', async () => {
   const { billing, nativeModule } = setUpAppStoreBilling();

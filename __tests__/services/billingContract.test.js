@@ -3,7 +3,7 @@ import {
   STORE_UNAVAILABLE_ERROR,
   setUpAppStoreBilling,
   setUpPlayStoreBilling,
-} from './billingFixtures';
+} from '../support/billingFixtures';
 
 function setUpFakeBilling({
   isPremium = false,

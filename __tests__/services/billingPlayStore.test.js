@@ -1,7 +1,7 @@
 import {
   STORE_UNAVAILABLE_ERROR,
   setUpPlayStoreBilling,
-} from './billingFixtures';
+} from '../support/billingFixtures';
 
 const INACTIVE_PURCHASES = [
   ['pending', { purchaseState: 2 }],

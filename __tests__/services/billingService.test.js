@@ -2,7 +2,7 @@ import {
   STORE_UNAVAILABLE_ERROR,
   setUpAppStoreBilling,
   setUpPlayStoreBilling,
-} from './billingFixtures';
+} from '../support/billingFixtures';
 
 const STORES = [
   {

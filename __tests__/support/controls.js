@@ -1,5 +1,6 @@
 import {
   fireEvent,
+  fireEventAsync,
   screen,
   userEvent,
   waitFor,
@@ -42,4 +43,15 @@ export async function selectPickerOption(sheetTitle, optionLabel) {
   );
   fireEvent(wheel, 'change', { nativeEvent: { newIndex } });
   await pressButton('Done');
+}
+
+/** Runs a row's accessibility action as a screen reader does. */
+export function runRowAction(rowName, actionLabel) {
+  const row = screen.getByRole('button', { name: rowName });
+  const action = row.props.accessibilityActions.find(
+    ({ label }) => label === actionLabel,
+  );
+  return fireEventAsync(row, 'accessibilityAction', {
+    nativeEvent: { actionName: action.name },
+  });
 }

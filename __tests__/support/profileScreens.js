@@ -1,27 +1,27 @@
 import { screen } from '@testing-library/react-native';
-import { createAccount } from './accountFixtures';
 import { pressButton } from './controls';
 import { renderApp } from './renderApp';
+import { createScreenStore } from './screenFixtures';
 
-/** Starts a premium account with one profile per entry of `profiles`. The first is the default. */
+/** Starts the app with premium and one profile per entry of `profiles`. The first is the default. */
 export async function openProfileList(profiles = []) {
-  const account = await createAccount({ isPremium: true });
-  for (const fields of profiles) await account.addProfile(fields);
-  await renderApp(account.services);
+  const testStore = await createScreenStore({ isPremium: true });
+  for (const fields of profiles) await testStore.addProfile(fields);
+  await renderApp(testStore.services);
   await pressButton('Company profiles');
-  return account;
+  return testStore;
 }
 
 export async function openNewProfile() {
-  const account = await openProfileList();
+  const testStore = await openProfileList();
   await pressButton('Add');
-  return account;
+  return testStore;
 }
 
 export async function openStoredProfile(fields) {
-  const account = await openProfileList([fields]);
+  const testStore = await openProfileList([fields]);
   await pressButton(/^Northline Studio/);
-  return account;
+  return testStore;
 }
 
 export async function saveProfile() {

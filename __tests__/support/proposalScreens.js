@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from './controls';
-import { createTestServices, renderApp } from './renderApp';
-import { createLineItem, createTestStore } from './storeFixtures';
+import { renderApp } from './renderApp';
+import { createScreenStore } from './screenFixtures';
+import { createLineItem } from './storeFixtures';
 
 /** Stores an exportable proposal with `fields`. Returns the `createTestStore` result, bound to it. */
 export async function storeProposal(fields, testStore) {
-  testStore ??= await createTestStore(createTestServices());
+  testStore ??= await createScreenStore();
   const { id } = await testStore.addProposal(fields);
   return {
     ...testStore,

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from './controls';
-import { createTestServices, renderApp } from './renderApp';
-import { createTestStore } from './storeFixtures';
+import { renderApp } from './renderApp';
+import { createScreenStore } from './screenFixtures';
 
 export function getStepTab(stepName) {
   return screen.getByRole('tab', { name: new RegExp(`, ${stepName}$`) });
@@ -26,7 +26,7 @@ export async function launchAndEdit(
 
 /** Stores an exportable proposal with `fields`, and opens the wizard on it. */
 export async function renderWizard(fields = {}, testStore) {
-  testStore ??= await createTestStore(createTestServices());
+  testStore ??= await createScreenStore();
   const { id, number } = await testStore.addProposal(fields);
   const app = await launchAndEdit(testStore.services, {
     number,

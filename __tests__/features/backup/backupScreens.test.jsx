@@ -1,15 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { saveSettings } from '../../../src/store/slices/settingsSlice';
 import { pressButton } from '../../support/controls';
-import { createTestServices, renderApp } from '../../support/renderApp';
-import { createTestStore } from '../../support/storeFixtures';
+import { renderApp } from '../../support/renderApp';
+import { createScreenStore } from '../../support/screenFixtures';
 
 const REMINDER = 'Some of your work has gone over 30 days without a backup.';
 const OLD_CHANGE = { firstChangeSinceBackupAt: '2026-11-01T12:00:00.000Z' };
 
 async function renderAppWithProposal(settings = {}) {
-  const { services, addProposal, runThunk } =
-    await createTestStore(createTestServices());
+  const { services, addProposal, runThunk } = await createScreenStore();
   await addProposal();
   await runThunk(saveSettings(settings));
   return renderApp(services);

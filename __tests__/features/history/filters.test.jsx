@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { STATUS } from '../../../src/domain/status';
 import { pressButton } from '../../support/controls';
-import { listRowNumbers, renderHistory } from '../../support/historyScreen';
+import { listRowNumbers, renderHistory } from '../../support/historyScreens';
 
 const HISTORY = [
   { title: 'Logo design', clientName: 'Acme', status: STATUS.DRAFT },

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { STATUS } from '../../../src/domain/status';
 import { selectSummaries } from '../../../src/store/slices/historySlice';
-import { pressButton } from '../../support/controls';
-import { renderHistory, runRowAction } from '../../support/historyScreen';
+import { pressButton, runRowAction } from '../../support/controls';
+import { renderHistory } from '../../support/historyScreens';
 
 const findButton = name => screen.findByRole('button', { name });
 

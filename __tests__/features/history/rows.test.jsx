@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { STATUS } from '../../../src/domain/status';
-import { pressButton } from '../../support/controls';
+import { pressButton, runRowAction } from '../../support/controls';
 import { injectWriteFailure } from '../../support/databaseFaults';
-import {
-  listRowNumbers,
-  renderHistory,
-  runRowAction,
-} from '../../support/historyScreen';
+import { listRowNumbers, renderHistory } from '../../support/historyScreens';
 
 test.each([
   [{}, 'Website redesign, Harbor Coffee Co., £100.00, Sent, PR-0001, Today'],

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton, selectPickerOption } from '../../support/controls';
 import { injectReadFailure } from '../../support/databaseFaults';
-import { renderHistory } from '../../support/historyScreen';
+import { renderHistory } from '../../support/historyScreens';
 
 const HISTORY = [
   { amount: 500000, acceptedAt: '2026-03-10T12:00' },

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { renderAppAtFreeLimit } from '../../support/accountFixtures';
-import { pressButton } from '../../support/controls';
-import { runRowAction } from '../../support/historyScreen';
+import { pressButton, runRowAction } from '../../support/controls';
+import { renderAppAtFreeLimit } from '../../support/screenFixtures';
 
 test('resumes New proposal after a purchase', async () => {
   await renderAppAtFreeLimit();

@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
-  createAccount,
-  createAccountAtFreeLimit,
-} from '../../support/accountFixtures';
+  createScreenStore,
+  createStoreAtFreeLimit,
+} from '../../support/screenFixtures';
 import { changeAppState } from '../../support/systemEvents';
 import { pressButton } from '../../support/controls';
 import { renderApp } from '../../support/renderApp';
 
 test('shows a free user how many proposals they have used', async () => {
-  const { services, addProposal } = await createAccount();
+  const { services, addProposal } = await createScreenStore();
   await addProposal();
 
   await renderApp(services);
@@ -19,7 +19,7 @@ test('shows a free user how many proposals they have used', async () => {
 });
 
 test('shows the history while the status request is pending', async () => {
-  const { services } = await createAccountAtFreeLimit();
+  const { services } = await createStoreAtFreeLimit();
   services.billing.pauseCalls();
 
   await renderApp(services);
@@ -30,7 +30,7 @@ test('shows the history while the status request is pending', async () => {
 });
 
 test('keeps premium when the store is unavailable at launch', async () => {
-  const { services } = await createAccountAtFreeLimit({ isPremium: true });
+  const { services } = await createStoreAtFreeLimit({ isPremium: true });
   services.billing.setUnavailable(true);
   await renderApp(services);
 
@@ -42,7 +42,7 @@ test('keeps premium when the store is unavailable at launch', async () => {
 });
 
 test('detects a lapse on return to the foreground', async () => {
-  const { services } = await createAccountAtFreeLimit({ isPremium: true });
+  const { services } = await createStoreAtFreeLimit({ isPremium: true });
   await renderApp(services);
   services.billing.setPremium(false);
 
@@ -55,7 +55,7 @@ test('detects a lapse on return to the foreground', async () => {
 
 describe('a lapse with four proposals', () => {
   async function renderLapsedApp() {
-    const { services, addProposal } = await createAccountAtFreeLimit({
+    const { services, addProposal } = await createStoreAtFreeLimit({
       isPremium: true,
     });
     await addProposal({ title: 'Packaging', status: 'Sent' });

@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { saveSettings } from '../../../src/store/slices/settingsSlice';
-import { fillField, pressButton } from '../../support/controls';
+import { fillField, pressButton, runRowAction } from '../../support/controls';
 import { dumpDatabase } from '../../support/databaseFaults';
 import {
   findShownJob,
   getSharedJob,
   renderPreview,
 } from '../../support/proposalScreens';
-import { createTestServices } from '../../support/renderApp';
-import { createLineItem, createTestStore } from '../../support/storeFixtures';
+import { createScreenStore } from '../../support/screenFixtures';
+import { createLineItem } from '../../support/storeFixtures';
 import { changeAppState } from '../../support/systemEvents';
 
 test.each([
@@ -18,7 +18,7 @@ test.each([
 ])(
   'with the prefix "%s", prints %s and shares %s',
   async (numberPrefix, expectedNumber, expectedFileName) => {
-    const testStore = await createTestStore(createTestServices());
+    const testStore = await createScreenStore();
     await testStore.runThunk(saveSettings({ numberPrefix }));
     await renderPreview({}, testStore);
 
@@ -44,13 +44,7 @@ test('shows and shares the new price and order after an edit', async () => {
   await pressButton(/^Workshop/);
   await fillField('Unit price', '120');
   await pressButton('Done');
-  fireEvent(
-    await screen.findByRole('button', { name: /^Storefront/ }),
-    'accessibilityAction',
-    {
-      nativeEvent: { actionName: 'moveUp' },
-    },
-  );
+  await runRowAction(/^Storefront/, 'Move up');
 
   await pressButton('Preview');
   const shownJob = await findShownJob(services);

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { saveSettings } from '../../../src/store/slices/settingsSlice';
-import { createAccount } from '../../support/accountFixtures';
 import {
   fillField,
   pressButton,
@@ -8,11 +7,12 @@ import {
 } from '../../support/controls';
 import { injectWriteFailure } from '../../support/databaseFaults';
 import { renderApp } from '../../support/renderApp';
+import { createScreenStore } from '../../support/screenFixtures';
 import { changeAppState } from '../../support/systemEvents';
 
-/** The account has one profile and the proposal PR-0001. */
+/** The store has one profile and the proposal PR-0001. */
 async function openSettings({ isPremium, settings } = {}) {
-  const { services, addProposal, runThunk } = await createAccount({
+  const { services, addProposal, runThunk } = await createScreenStore({
     isPremium,
   });
   await addProposal();

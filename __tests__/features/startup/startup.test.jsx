@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../support/controls';
 import { createTestServices, renderApp } from '../../support/renderApp';
-import { createTestStore } from '../../support/storeFixtures';
+import { createScreenStore } from '../../support/screenFixtures';
 
 const PROPOSAL_ROW = { name: /^Website redesign/ };
 
 async function createServicesWithProposal() {
-  const { addProposal, services } = await createTestStore(createTestServices());
+  const { addProposal, services } = await createScreenStore();
   await addProposal();
   return services;
 }
@@ -36,7 +36,7 @@ test('says so when Retry fails too', async () => {
 });
 
 test('asks for an update when the database is from a newer version', async () => {
-  const { selectRows, services } = await createTestStore(createTestServices());
+  const { selectRows, services } = await createScreenStore();
   await selectRows('PRAGMA user_version = 99');
 
   await renderApp(services);

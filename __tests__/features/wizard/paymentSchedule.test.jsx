@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { updateDocumentOptions } from '../../../src/store/slices/proposalsSlice';
 import { fillField, pressButton } from '../../support/controls';
-import { createTestServices } from '../../support/renderApp';
-import { createLineItem, createTestStore } from '../../support/storeFixtures';
+import { createScreenStore } from '../../support/screenFixtures';
+import { createLineItem } from '../../support/storeFixtures';
 import { launchAndEdit, renderWizard } from '../../support/wizardScreens';
 
 function renderSchedule(percents) {
@@ -27,8 +27,7 @@ test('shows a preset’s amounts, which add up to the total', async () => {
 });
 
 test('labels a preset in the document’s language', async () => {
-  const { addProposal, runThunk, services } =
-    await createTestStore(createTestServices());
+  const { addProposal, runThunk, services } = await createScreenStore();
   const { id } = await addProposal({ wizardStep: 5 });
   await runThunk(
     updateDocumentOptions({ proposalId: id, changes: { language: 'fr' } }),

@@ -4,17 +4,14 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import { createFakeBilling } from '../../../dev/fakeBilling';
 import { fillField, pressButton } from '../../support/controls';
 import { injectWriteFailure } from '../../support/databaseFaults';
 import { createTestServices, renderApp } from '../../support/renderApp';
-import { createTestStore } from '../../support/storeFixtures';
+import { createScreenStore } from '../../support/screenFixtures';
 import { renderWizard } from '../../support/wizardScreens';
 
 async function createStoreWithTwoSenders(workshopFields) {
-  const testStore = await createTestStore(
-    createTestServices({ billing: createFakeBilling({ isPremium: true }) }),
-  );
+  const testStore = await createScreenStore({ isPremium: true });
   await testStore.addProfile({ defaultTaxRate: '20', defaultTerms: 'Net 30.' });
   await testStore.addProfile({
     name: 'Alder Workshops',

@@ -7,8 +7,8 @@ import {
 import { saveTemplate } from '../../../src/store/slices/librarySlice';
 import { fillField, pressButton } from '../../support/controls';
 import { getSharedJob } from '../../support/proposalScreens';
-import { createTestServices, renderApp } from '../../support/renderApp';
-import { createTestStore } from '../../support/storeFixtures';
+import { renderApp } from '../../support/renderApp';
+import { createScreenStore } from '../../support/screenFixtures';
 import { renderWizard } from '../../support/wizardScreens';
 
 test('shows the error of an invalid value when the draft is resumed', async () => {
@@ -32,7 +32,7 @@ test('stores a field of only spaces as absent', async () => {
 });
 
 test('hides the suggestions once a client is selected', async () => {
-  const { addProposal, services } = await createTestStore(createTestServices());
+  const { addProposal, services } = await createScreenStore();
   await addProposal({ status: 'Sent' });
   await renderApp(services);
   await pressButton('New proposal');
@@ -64,8 +64,7 @@ test.each([
 });
 
 test('a saved template and a past client reach the share sheet in six taps', async () => {
-  const { addProposal, runThunk, services } =
-    await createTestStore(createTestServices());
+  const { addProposal, runThunk, services } = await createScreenStore();
   const { id } = await addProposal({
     status: 'Sent',
     clientEmail: 'hello@harbor.example',

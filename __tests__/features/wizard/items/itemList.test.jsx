@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createSections } from '../../../../dev/samples/builders';
 import {
   fillFields,
   pressButton,
+  runRowAction,
   selectPickerOption,
 } from '../../../support/controls';
 import {
@@ -26,37 +27,29 @@ function listRowTitles() {
     .map(row => row.props.accessibilityLabel.split(', ')[0]);
 }
 
-function performRowAction(rowName, actionName) {
-  fireEvent(
-    screen.getByRole('button', { name: rowName }),
-    'accessibilityAction',
-    { nativeEvent: { actionName } },
-  );
-}
-
 describe('a line', () => {
   test.each([
     [
       /^Sketches/,
-      'moveDown',
+      'Move down',
       ['Design', 'Layouts', 'Sketches', 'Build', 'Storefront'],
     ],
     [
       /^Storefront/,
-      'moveUp',
+      'Move up',
       ['Design', 'Sketches', 'Layouts', 'Storefront', 'Build'],
     ],
     [
       /^Storefront/,
-      'moveDown',
+      'Move down',
       ['Design', 'Sketches', 'Layouts', 'Build', 'Storefront'],
     ],
   ])(
     '%s follows the accessibility action %s',
-    async (rowName, actionName, expectedTitles) => {
+    async (rowName, actionLabel, expectedTitles) => {
       await renderItemsStep(content);
 
-      performRowAction(rowName, actionName);
+      await runRowAction(rowName, actionLabel);
 
       expect(listRowTitles()).toEqual(expectedTitles);
     },
@@ -70,7 +63,7 @@ describe('a line', () => {
     );
     await renderItemsStep(content, testStore);
 
-    performRowAction(/^Sketches/, 'moveDown');
+    await runRowAction(/^Sketches/, 'Move down');
 
     expect(notifySelection).toHaveBeenCalledTimes(1);
   });

@@ -3,23 +3,23 @@ import { createTestServices, renderApp } from './renderApp';
 import { createTestStore } from './storeFixtures';
 
 /** Returns the `createTestStore` result, on services that `renderApp` accepts. */
-export function createAccount({ isPremium } = {}) {
+export function createScreenStore({ isPremium } = {}) {
   return createTestStore(
     createTestServices({ billing: createFakeBilling({ isPremium }) }),
   );
 }
 
-/** The account has one profile, and the proposals Website, Brochure and Campaign. */
-export async function createAccountAtFreeLimit(options) {
-  const account = await createAccount(options);
+/** The store has one profile, and the proposals Website, Brochure and Campaign. */
+export async function createStoreAtFreeLimit(options) {
+  const testStore = await createScreenStore(options);
   for (const title of ['Website', 'Brochure', 'Campaign']) {
-    await account.addProposal({ title });
+    await testStore.addProposal({ title });
   }
-  return account;
+  return testStore;
 }
 
 export async function renderAppAtFreeLimit() {
-  const account = await createAccountAtFreeLimit();
-  await renderApp(account.services);
-  return account;
+  const testStore = await createStoreAtFreeLimit();
+  await renderApp(testStore.services);
+  return testStore;
 }

@@ -1,5 +1,5 @@
 import { createFakeBilling } from '../../dev/fakeBilling';
-import { STORE_UNAVAILABLE_ERROR } from './billingFixtures';
+import { STORE_UNAVAILABLE_ERROR } from '../support/billingFixtures';
 
 test.each(['getPackages', 'purchase', 'restore', 'getStatus'])(
   '%s rejects while the fake is unavailable',

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createSentHistory } from './historyFixtures';
 import { createTestServices, renderApp } from './renderApp';
 
@@ -14,15 +14,4 @@ export function listRowNumbers() {
   return screen
     .queryAllByRole('button', { name: /, PR-\d+, / })
     .map(row => row.props.accessibilityLabel.match(/PR-\d+/)[0]);
-}
-
-/** Runs a row's swipe action as a screen reader does. */
-export function runRowAction(rowName, actionLabel) {
-  const row = screen.getByRole('button', { name: rowName });
-  const action = row.props.accessibilityActions.find(
-    ({ label }) => label === actionLabel,
-  );
-  return fireEventAsync(row, 'accessibilityAction', {
-    nativeEvent: { actionName: action.name },
-  });
 }
