@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { PICKED_LOGO_URI } from '../../../dev/fakes/createFakeServices';
+import { createSampleSignature } from '../../../dev/samples/signature';
 import { copyLineItems } from '../../../src/domain/proposal';
-import { getNextStatuses } from '../../../src/domain/status';
+import { getNextStatuses, STATUS } from '../../../src/domain/status';
 import {
   deleteProfile,
   updateProfile,
@@ -12,26 +13,13 @@ import {
   duplicateProposal,
 } from '../../../src/store/slices/proposalsSlice';
 import { saveSettings } from '../../../src/store/slices/settingsSlice';
-import {
-  createBackupFile,
-  openBackupFile,
-  restoreOpenedBackup,
-} from '../../../src/store/thunks/backupThunks';
+import { createBackupFile } from '../../../src/store/thunks/backupThunks';
 import {
   purchasePremium,
   refreshPremiumStatus,
 } from '../../../src/store/thunks/premiumThunks';
-
-/** What the app should contain. A command updates it only after its thunk succeeded. */
-export function createModel() {
-  return {
-    isPremium: false,
-    profileIds: [],
-    proposals: [],
-    issuedNumbers: [],
-    backup: null,
-  };
-}
+import { restoreFile } from '../../support/backupFixtures';
+import { recordChanges, recordProposal, recordStatus } from './model';
 
 const pickValue = (values, { choice }) => values[choice % values.length];
 const hasProfile = model => model.profileIds.length > 0;
@@ -41,9 +29,13 @@ const getLimitError = (model, isAtLimit) =>
 const getProposalLimitError = model =>
   getLimitError(model, model.proposals.length >= 3);
 
-function recordProposal(model, { id, number, profileId }) {
-  model.proposals = [...model.proposals, { id, profileId }];
-  model.issuedNumbers.push(number);
+function createAcceptance(lineItems) {
+  return {
+    selectedLineItemIds: lineItems
+      .filter(({ isOptional }) => isOptional)
+      .map(({ id }) => id),
+    signature: createSampleSignature(),
+  };
 }
 
 /** A command has `run(app, model, step)`, and may have `canRun(model)` and `getExpectedError(model, step)`. */
@@ -90,37 +82,37 @@ export const COMMANDS = {
     canRun: hasProfile,
     getExpectedError: getProposalLimitError,
     async run({ runThunk }, model, step) {
-      recordProposal(
-        model,
-        await runThunk(createProposal(pickValue(model.profileIds, step))),
-      );
+      const profileId = pickValue(model.profileIds, step);
+      recordProposal(model, await runThunk(createProposal(profileId)));
     },
   },
   editProposal: {
     canRun: hasProposal,
     async run({ editProposal }, model, step) {
+      const { id } = pickValue(model.proposals, step);
       const lineItems = copyLineItems(step.content.lineItems, randomUUID);
-      await editProposal(pickValue(model.proposals, step).id, {
-        ...step.content,
-        lineItems,
+      await editProposal(id, { ...step.content, lineItems });
+      recordChanges(model, id, {
+        status: STATUS.DRAFT,
+        lineItemCount: lineItems.length,
       });
     },
   },
   editNotes: {
     canRun: hasProposal,
-    run: ({ editProposal }, model, step) =>
-      editProposal(pickValue(model.proposals, step).id, {
-        notes: `Note ${step.choice}`,
-      }),
+    async run({ editProposal }, model, step) {
+      const { id } = pickValue(model.proposals, step);
+      await editProposal(id, { notes: randomUUID() });
+      recordChanges(model, id, { status: STATUS.DRAFT });
+    },
   },
   duplicateProposal: {
     canRun: hasProposal,
     getExpectedError: getProposalLimitError,
     async run({ runThunk }, model, step) {
-      recordProposal(
-        model,
-        await runThunk(duplicateProposal(pickValue(model.proposals, step).id)),
-      );
+      const { id, lineItemCount } = pickValue(model.proposals, step);
+      const duplicate = await runThunk(duplicateProposal(id));
+      recordProposal(model, duplicate, lineItemCount);
     },
   },
   deleteProposal: {
@@ -134,18 +126,18 @@ export const COMMANDS = {
   changeStatus: {
     canRun: hasProposal,
     async run(app, model, step) {
-      const { id, status, lineItems } = await app.getProposal(
-        pickValue(model.proposals, step).id,
-      );
-      if (lineItems.length === 0)
+      const proposal = pickValue(model.proposals, step);
+      // A proposal without lines cannot be sent.
+      if (proposal.lineItemCount === 0)
         await COMMANDS.editProposal.run(app, model, step);
-      const nextStatus = pickValue(getNextStatuses(status), step);
-      const selectedLines = lineItems.filter(
-        line => line.isOptional && nextStatus === 'Accepted',
+      const status = pickValue(getNextStatuses(proposal.status), step);
+      const { lineItems } = await app.getProposal(proposal.id);
+      await app.markProposal(
+        proposal.id,
+        status,
+        status === STATUS.ACCEPTED ? createAcceptance(lineItems) : {},
       );
-      await app.markProposal(id, nextStatus, {
-        selectedLineItemIds: selectedLines.map(line => line.id),
-      });
+      recordStatus(model, proposal, status);
     },
   },
   changeNumbering: {
@@ -182,12 +174,9 @@ export const COMMANDS = {
   },
   restoreBackup: {
     canRun: model => model.backup !== null,
-    async run({ runThunk }, model) {
+    async run(app, model) {
       const { uri, ...records } = model.backup;
-      const backup = await runThunk(openBackupFile({ uri }));
-      await runThunk(restoreOpenedBackup({ backup })).finally(() =>
-        backup.close(),
-      );
+      await restoreFile(app, uri);
       Object.assign(model, records);
     },
   },

@@ -1,20 +1,39 @@
-import { calculateTotals } from '../../../src/domain/totals';
+import { calculateTotals, toStoredTotals } from '../../../src/domain/totals';
 import { selectSummaries } from '../../../src/store/slices/historySlice';
 import { deleteUnusedLogos } from '../../../src/store/slices/profilesSlice';
 
-const listSortedIds = records => records.map(({ id }) => id).sort();
+const sortById = records =>
+  [...records].sort((first, second) => (first.id < second.id ? -1 : 1));
 
-async function expectRecordsToMatchModel({ selectRows, store }, model) {
-  const expectedProposalIds = listSortedIds(model.proposals);
-  expect(listSortedIds(await selectRows('SELECT id FROM proposal'))).toEqual(
-    expectedProposalIds,
+async function expectModelProposals({ selectRows }, model) {
+  const rows = await selectRows(
+    `SELECT id, number, profileId, status,
+       (SELECT count(*) FROM lineItem WHERE proposalId = proposal.id) AS lineItemCount,
+       (SELECT count(*) FROM revision WHERE proposalId = proposal.id) AS revisionCount,
+       (SELECT count(*) FROM decision JOIN revision ON revision.id = revisionId
+        WHERE revision.proposalId = proposal.id) AS decisionCount
+     FROM proposal`,
   );
-  expect(listSortedIds(selectSummaries(store.getState()))).toEqual(
-    expectedProposalIds,
+  expect(sortById(rows)).toEqual(sortById(model.proposals));
+}
+
+async function expectModelProfiles({ selectRows }, model) {
+  const rows = await selectRows('SELECT id FROM companyProfile ORDER BY id');
+  expect(rows.map(({ id }) => id)).toEqual([...model.profileIds].sort());
+}
+
+async function expectCurrentHistory({ selectRows, store }) {
+  const rows = await selectRows(
+    'SELECT id, status, displayTotals FROM proposal',
   );
-  expect(
-    listSortedIds(await selectRows('SELECT id FROM companyProfile')),
-  ).toEqual([...model.profileIds].sort());
+  const summaries = selectSummaries(store.getState()).map(
+    ({ id, status, displayTotals }) => ({
+      id,
+      status,
+      displayTotals: JSON.stringify(displayTotals),
+    }),
+  );
+  expect(sortById(summaries)).toEqual(sortById(rows));
 }
 
 function expectUniqueNumbers(_app, { issuedNumbers }) {
@@ -24,16 +43,8 @@ function expectUniqueNumbers(_app, { issuedNumbers }) {
 async function expectCurrentTotals({ getProposal }, model) {
   for (const { id } of model.proposals) {
     const proposal = await getProposal(id);
-    const { subtotal, discountTotal, taxTotal, total } = calculateTotals(
-      proposal,
-      proposal.selectedLineItemIds,
-    );
-    expect(proposal).toMatchObject({
-      subtotal,
-      discountTotal,
-      taxTotal,
-      total,
-    });
+    const totals = calculateTotals(proposal, proposal.selectedLineItemIds);
+    expect(proposal).toMatchObject(toStoredTotals(totals));
   }
 }
 
@@ -52,6 +63,7 @@ async function expectExactlyTheReferencedLogos({
   selectRows,
   services,
 }) {
+  // The app runs this at launch, so it must be safe after any step.
   await runThunk(deleteUnusedLogos());
   const references = await selectRows(
     `SELECT logoUri FROM companyProfile
@@ -63,9 +75,11 @@ async function expectExactlyTheReferencedLogos({
   );
 }
 
-/** Each takes the app and the model. */
+/** Each takes the app and the model. The commands' `getExpectedError` checks the free limits. */
 export const INVARIANTS = [
-  expectRecordsToMatchModel,
+  expectModelProposals,
+  expectModelProfiles,
+  expectCurrentHistory,
   expectUniqueNumbers,
   expectCurrentTotals,
   expectOneDefaultProfile,

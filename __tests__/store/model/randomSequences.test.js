@@ -6,23 +6,24 @@ import {
 } from '../../support/arbitraries';
 import { injectWriteFailure } from '../../support/databaseFaults';
 import { createLineItem, createTestStore } from '../../support/storeFixtures';
-import { COMMANDS, createModel } from './commands';
+import { COMMANDS } from './commands';
 import { INVARIANTS } from './invariants';
+import { createModel } from './model';
 
-// Listed again, so that sequences build up data more often than they remove it.
-const FREQUENT_COMMAND_NAMES = [
+// A name is repeated to raise its frequency, so that sequences add more data than they remove.
+const WEIGHTED_COMMAND_NAMES = [
+  ...Object.keys(COMMANDS),
   'createProfile',
   'createProposal',
-  'createProposal',
   'changeStatus',
   'changeStatus',
+  'changeStatus',
+  'replaceLogo',
+  'restoreBackup',
 ];
 
 const stepArbitrary = fc.record({
-  commandName: fc.constantFrom(
-    ...Object.keys(COMMANDS),
-    ...FREQUENT_COMMAND_NAMES,
-  ),
+  commandName: fc.constantFrom(...WEIGHTED_COMMAND_NAMES),
   choice: fc.nat(1000),
   isDefault: fc.boolean(),
   content: fc.record({
@@ -38,11 +39,14 @@ const stepArbitrary = fc.record({
       { minLength: 1, maxLength: 3 },
     ),
   }),
-  // Most commands have fewer statements than this, and then no write fails.
-  failingStatementIndex: fc.noBias(fc.nat(40)),
+  // An edit has a few statements and a restore about 20. Past the last one, no write fails.
+  failingStatementIndex: fc.oneof(
+    { arbitrary: fc.nat(3), weight: 1 },
+    { arbitrary: fc.nat(80), weight: 5 },
+  ),
 });
 
-async function runStep(app, model, step) {
+async function runAndCheckStep(app, model, step) {
   const {
     run,
     canRun = () => true,
@@ -57,21 +61,23 @@ async function runStep(app, model, step) {
   );
   const [{ reason: error }] = await Promise.allSettled([run(app, model, step)]);
   fault.cancel();
-  if (!fault.hasFailed) expect(error?.code ?? error).toBe(expectedError);
+
+  if (fault.hasFailed) expect(error?.message).toContain('Injected failure');
+  else expect(error?.code ?? error).toBe(expectedError);
+  for (const checkInvariant of INVARIANTS) await checkInvariant(app, model);
 }
 
 test('keeps every invariant through random sequences of commands and failed writes', async () => {
   const property = fc.asyncProperty(
-    fc.array(stepArbitrary, { maxLength: 100, size: 'max' }),
+    fc.noBias(fc.array(stepArbitrary, { maxLength: 100, size: 'max' })),
     async steps => {
       const app = await createTestStore();
       const model = createModel();
+      // Most commands need a profile and a proposal.
+      await COMMANDS.createProfile.run(app, model, { isDefault: true });
+      await COMMANDS.createProposal.run(app, model, { choice: 0 });
 
-      for (const step of steps) {
-        await runStep(app, model, step);
-        for (const checkInvariant of INVARIANTS)
-          await checkInvariant(app, model);
-      }
+      for (const step of steps) await runAndCheckStep(app, model, step);
     },
   );
 
