@@ -24,6 +24,7 @@ const TEXT_PAIRS = [
   ...listPairs(['onSummary', 'onSummaryVariant', 'summaryFigure'], ['summary']),
   ...Object.values(TONES),
   { foreground: 'onPrimary', background: 'primary' },
+  { foreground: 'onSuccess', background: 'success' },
   { foreground: 'onError', background: 'error' },
   { foreground: 'onPaper', background: 'paper' },
 ];

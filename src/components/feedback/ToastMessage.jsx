@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useWindowDimensions } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import {
@@ -13,17 +14,15 @@ import AppText from '../text/AppText';
 import Icon from '../text/Icon';
 
 const STYLES_BY_TYPE = {
-  success: {
-    icon: CircleCheck,
-    iconColor: 'summaryFigure',
-    textColor: 'onSummary',
-  },
-  error: { icon: CircleAlert, iconColor: 'onError', textColor: 'onError' },
+  success: { icon: CircleCheck, color: 'onSuccess' },
+  error: { icon: CircleAlert, color: 'onError' },
 };
 
 export default function ToastMessage({ type, message, action, onHide }) {
   const styles = useStyles();
-  const { icon, iconColor, textColor } = STYLES_BY_TYPE[type];
+  const { icon, color } = STYLES_BY_TYPE[type];
+  const { width: windowWidth } = useWindowDimensions();
+  const width = Math.min(windowWidth, SIZES.maxContentWidth) - 2 * SPACING.lg;
 
   function runAction() {
     onHide();
@@ -33,13 +32,13 @@ export default function ToastMessage({ type, message, action, onHide }) {
   return (
     <Animated.View
       entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
-      style={[styles.toast, styles[type]]}
+      style={[styles.toast, styles[type], { width }]}
     >
-      <Icon icon={icon} color={iconColor} />
+      <Icon icon={icon} color={color} />
       <AppText
         role="alert"
         variant="bodyMedium"
-        color={textColor}
+        color={color}
         style={styles.message}
       >
         {message}
@@ -47,7 +46,7 @@ export default function ToastMessage({ type, message, action, onHide }) {
       {action && (
         <Button
           variant="text"
-          color={iconColor}
+          color={color}
           label={action.label}
 
           // The toast's swipe responder would take over a tap that moves by 2 points.
@@ -61,8 +60,6 @@ export default function ToastMessage({ type, message, action, onHide }) {
 
 const useStyles = createThemedStyles(colors => ({
   toast: {
-    width: '92%',
-    maxWidth: SIZES.maxContentWidth,
     minHeight: SIZES.button,
     flexDirection: 'row',
     alignItems: 'center',
@@ -71,12 +68,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.card,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
-  // The border separates the toast from a summary card of the same color.
-  success: {
-    borderWidth: 1,
-    borderColor: colors.accent,
-    backgroundColor: colors.summary,
-  },
+  success: { backgroundColor: colors.success },
   error: { backgroundColor: colors.error },
   message: { flex: 1, paddingVertical: SPACING.md },
 }));
