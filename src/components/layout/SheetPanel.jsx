@@ -13,6 +13,7 @@ import {
 } from '../../theme/metrics';
 import IconButton from '../buttons/IconButton';
 import AppText from '../text/AppText';
+import Divider from './Divider';
 import SheetScrollBody from './SheetScrollBody';
 import { useBottomInset } from './useBottomInset';
 import { useIsShort } from './useIsShort';
@@ -80,6 +81,7 @@ export default function SheetPanel({
             {!isFooterFixed && footer}
           </SheetScrollBody>
         )}
+        {footer && hasList && <Divider />}
         {footer && isFooterFixed && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </Animated.View>

@@ -2,6 +2,8 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { SPACING } from '../../theme/metrics';
+import Divider from './Divider';
+import { useScrollOverflow } from './useScrollOverflow';
 
 const FIELD_MARGIN = SPACING.xxl;
 
@@ -13,8 +15,11 @@ export default function SheetScrollBody({ children }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const scrollOffsetRef = useRef(0);
+  const [isOverflowing, updateHeights] = useScrollOverflow();
+  // The dividers stay mounted, so that showing them does not resize the viewport.
+  const dividerColor = isOverflowing ? 'divider' : 'surface';
 
-  function revealFocusedInput({ nativeEvent: { layout: viewport } }) {
+  function revealFocusedInput(viewport) {
     if (!KeyboardController.isVisible()) return;
     const input = TextInput.State.currentlyFocusedInput();
     input?.measureLayout(contentRef.current, (_left, top, _width, height) => {
@@ -27,23 +32,35 @@ export default function SheetScrollBody({ children }) {
     });
   }
 
+  function handleLayout({ nativeEvent: { layout } }) {
+    updateHeights({ viewportHeight: layout.height });
+    revealFocusedInput(layout);
+  }
+
   function storeScrollOffset({ nativeEvent }) {
     scrollOffsetRef.current = nativeEvent.contentOffset.y;
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onLayout={revealFocusedInput}
-      onScroll={storeScrollOffset}
-    >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        {children}
-      </View>
-    </ScrollView>
+    <>
+      <Divider color={dividerColor} />
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onLayout={handleLayout}
+        onContentSizeChange={(_width, contentHeight) =>
+          updateHeights({ contentHeight })
+        }
+        onScroll={storeScrollOffset}
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </ScrollView>
+      <Divider color={dividerColor} />
+    </>
   );
 }
 

@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
+import Divider from '../../../../components/layout/Divider';
+import { useScrollOverflow } from '../../../../components/layout/useScrollOverflow';
 import { ROW_TYPES } from '../../../../domain/itemRows';
 import { SPACING } from '../../../../theme/metrics';
 import { useDropFallback } from '../../hooks/items/useDropFallback';
@@ -19,6 +21,12 @@ function ItemList({ rows, onAddItem, onOpenSheet }) {
   const { panGesture, notifyDragChange, moveRow } = useItemReorder(rows.length);
   const dropProps = useDropFallback(moveRow);
   const scrollProps = useScrollOnAppend(rows);
+  const [isOverflowing, updateHeights] = useScrollOverflow();
+
+  function handleContentSizeChange(contentWidth, contentHeight) {
+    updateHeights({ contentHeight });
+    scrollProps.onContentSizeChange(contentWidth, contentHeight);
+  }
 
   function renderRow({ item: row, index }) {
     if (row.type === ROW_TYPES.SECTION) {
@@ -44,25 +52,32 @@ function ItemList({ rows, onAddItem, onOpenSheet }) {
   }
 
   return (
-    <ReorderableList
-      data={rows}
-      renderItem={renderRow}
-      ListHeaderComponent={<ItemsHeader onOpenSheet={onOpenSheet} />}
-      ListHeaderComponentStyle={
-        rows[0].type === ROW_TYPES.LINE_ITEM && styles.headerAboveCard
-      }
-      ListFooterComponent={<DiscountRow onOpenSheet={onOpenSheet} />}
-      cellAnimations={DRAG_ANIMATIONS}
-      panGesture={panGesture}
-      shouldUpdateActiveItem
-      onDragStart={notifyDragChange}
-      onIndexChange={notifyDragChange}
-      alwaysBounceVertical={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-      {...dropProps}
-      {...scrollProps}
-    />
+    <>
+      <ReorderableList
+        data={rows}
+        renderItem={renderRow}
+        ListHeaderComponent={<ItemsHeader onOpenSheet={onOpenSheet} />}
+        ListHeaderComponentStyle={
+          rows[0].type === ROW_TYPES.LINE_ITEM && styles.headerAboveCard
+        }
+        ListFooterComponent={<DiscountRow onOpenSheet={onOpenSheet} />}
+        cellAnimations={DRAG_ANIMATIONS}
+        panGesture={panGesture}
+        shouldUpdateActiveItem
+        onDragStart={notifyDragChange}
+        onIndexChange={notifyDragChange}
+        alwaysBounceVertical={false}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+        {...dropProps}
+        {...scrollProps}
+        onContentSizeChange={handleContentSizeChange}
+        onLayout={({ nativeEvent: { layout } }) =>
+          updateHeights({ viewportHeight: layout.height })
+        }
+      />
+      <Divider color={isOverflowing ? 'divider' : 'background'} />
+    </>
   );
 }
 
