@@ -46,9 +46,8 @@ test.each(['Preview PDF', 'Share'])(
 
     await pressButton(buttonName);
 
-    expect(
-      screen.getByText('• Add the client’s name.\n• Add at least one item.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Add the client’s name.')).toBeOnTheScreen();
+    expect(screen.getByText('Add at least one item.')).toBeOnTheScreen();
   },
 );
 

@@ -7,10 +7,12 @@ import Backdrop from '../layout/Backdrop';
 import Portal from '../layout/Portal';
 import { useOverlayTitleFocus } from '../layout/useOverlayTitleFocus';
 import AppText from '../text/AppText';
+import BulletText from '../text/BulletText';
 
 export default function ConfirmationDialog({
   title,
   message,
+  listItems = [],
   confirmLabel,
   cancelLabel,
   isDestructive,
@@ -43,6 +45,11 @@ export default function ConfirmationDialog({
             {Boolean(message) && (
               <AppText color="onSurfaceVariant">{message}</AppText>
             )}
+            {listItems.map((text, index) => (
+              <BulletText key={index} color="onSurfaceVariant">
+                {text}
+              </BulletText>
+            ))}
           </ScrollView>
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { parseStructuredText } from '../../domain/structuredText';
 import { SPACING } from '../../theme/metrics';
 import AppText from '../text/AppText';
+import BulletText from '../text/BulletText';
 
 /** `isSecondary` gives the small, muted text of a line item's details. */
 export default function StructuredText({ text, isSecondary }) {
@@ -24,14 +25,9 @@ export default function StructuredText({ text, isSecondary }) {
     }
     if (block.type === 'bullet') {
       return (
-        <View key={index} style={styles.bullet}>
-          <AppText aria-hidden {...textProps}>
-            •
-          </AppText>
-          <AppText style={styles.bulletText} {...textProps}>
-            {block.text}
-          </AppText>
-        </View>
+        <BulletText key={index} {...textProps}>
+          {block.text}
+        </BulletText>
       );
     }
     return (
@@ -51,6 +47,4 @@ export default function StructuredText({ text, isSecondary }) {
 const styles = StyleSheet.create({
   blocks: { gap: SPACING.sm },
   heading: { marginTop: SPACING.xs },
-  bullet: { flexDirection: 'row', gap: SPACING.sm },
-  bulletText: { flex: 1 },
 });

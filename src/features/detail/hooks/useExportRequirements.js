@@ -18,7 +18,7 @@ export function useExportRequirements(proposal) {
   async function showIssues(issues) {
     const isConfirmed = await requestConfirmation({
       title: t('errors.PROPOSAL_INCOMPLETE'),
-      message: issues.map(issue => `• ${getIssueMessage(issue)}`).join('\n'),
+      listItems: issues.map(issue => getIssueMessage(issue)),
       confirmLabel: t('detail.actions.finish'),
     });
     if (!isConfirmed) return;
