@@ -42,7 +42,7 @@ test('says when a search has no matches', async () => {
 
   await fillField('Search items', 'plumbing');
 
-  expect(screen.getByText('No matches. Try another word.')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'No matches' })).toBeOnTheScreen();
 });
 
 test.each([

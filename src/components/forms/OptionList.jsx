@@ -1,25 +1,23 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
+import ListGroup from '../layout/ListGroup';
 import ListRow from '../layout/ListRow';
-import Icon from '../text/Icon';
+import RadioIcon from './RadioIcon';
 
 export default function OptionList({ label, options, value, onSelect }) {
   return (
     <View role="radiogroup" aria-label={label}>
-      {options.map(option => (
-        <ListRow
-          key={String(option.value)}
-          role="radio"
-          aria-checked={option.value === value}
-          title={option.label}
-          trailing={
-            option.value === value && (
-              <Icon icon={Check} color="onAccentContainer" />
-            )
-          }
-          onPress={() => onSelect(option.value)}
-        />
-      ))}
+      <ListGroup>
+        {options.map(option => (
+          <ListRow
+            key={String(option.value)}
+            role="radio"
+            aria-checked={option.value === value}
+            title={option.label}
+            trailing={<RadioIcon isSelected={option.value === value} />}
+            onPress={() => onSelect(option.value)}
+          />
+        ))}
+      </ListGroup>
     </View>
   );
 }

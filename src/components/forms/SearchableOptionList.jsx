@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { createTextSearch } from '../../domain/search';
-import Notice from '../feedback/Notice';
+import NoMatchesState from '../feedback/NoMatchesState';
 import OptionList from './OptionList';
 import SearchField from './SearchField';
 
@@ -20,12 +20,13 @@ export default function SearchableOptionList({ options, ...listProps }) {
         value={query}
         onChangeText={setQuery}
       />
-      {matchingOptions.length === 0 && (
-        <Notice tone="neutral" message={t('common.noMatches')} />
+      {matchingOptions.length === 0 ? (
+        <NoMatchesState />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <OptionList options={matchingOptions} {...listProps} />
+        </ScrollView>
       )}
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <OptionList options={matchingOptions} {...listProps} />
-      </ScrollView>
     </>
   );
 }

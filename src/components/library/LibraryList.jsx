@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import EmptyState from '../feedback/EmptyState';
 import ErrorState from '../feedback/ErrorState';
 import LoadingState from '../feedback/LoadingState';
-import Notice from '../feedback/Notice';
+import NoMatchesState from '../feedback/NoMatchesState';
 import SearchField from '../forms/SearchField';
 import ScrollBody from '../layout/ScrollBody';
 import CardList from './CardList';
@@ -67,9 +67,7 @@ export default function LibraryList({ listName, list, ...cardListProps }) {
           {...cardListProps}
         />
       )}
-      {matches.length === 0 && list.isComplete && (
-        <Notice tone="neutral" message={t('common.noMatches')} />
-      )}
+      {matches.length === 0 && list.isComplete && <NoMatchesState />}
     </>
   );
 }

@@ -12,7 +12,7 @@ export default function NoResults({ filter }) {
     return (
       <EmptyState
         icon={SearchX}
-        title={t('history.noResults.title')}
+        title={t('common.noMatches')}
         message={t('history.noResults.message')}
       >
         <Button
@@ -30,7 +30,7 @@ export default function NoResults({ filter }) {
       icon={hasQuery ? SearchX : Inbox}
       title={
         hasQuery
-          ? t('history.noResults.title')
+          ? t('common.noMatches')
           : t(`history.noneWithStatus.${filter.status}`)
       }
       message={
