@@ -11,6 +11,7 @@ export default function Chip({
   count,
   trailingIcon,
   isSelected,
+  isCompact,
   ...pressableProps
 }) {
   const styles = useStyles();
@@ -24,7 +25,13 @@ export default function Chip({
       style={styles.target}
       {...pressableProps}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          isCompact && styles.compact,
+          isSelected && styles.selected,
+        ]}
+      >
         <AppText variant="label" color={color} style={styles.label}>
           {label}
         </AppText>
@@ -56,6 +63,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
   },
+  compact: { paddingHorizontal: SPACING.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 }));

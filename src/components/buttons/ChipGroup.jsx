@@ -12,18 +12,24 @@ export default function ChipGroup({
   value,
   onChange,
   isScrollable,
+  isCompact,
 }) {
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.row, isScrollable ? styles.gutter : styles.wrapping]}
+      style={[
+        styles.row,
+        isCompact && styles.compact,
+        isScrollable ? styles.gutter : styles.wrapping,
+      ]}
     >
       {options.map(option => (
         <Chip
           key={String(option.value)}
           label={option.label}
           count={option.count}
+          isCompact={isCompact}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -46,6 +52,7 @@ export default function ChipGroup({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', columnGap: SPACING.sm },
+  compact: { columnGap: SPACING.xs },
   wrapping: { flexWrap: 'wrap' },
   gutter: { paddingHorizontal: SPACING.lg },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },

@@ -1,10 +1,14 @@
 import { useServices } from '../../contexts/ServicesContext';
 import LogoImage from '../proposal/LogoImage';
 
-export default function ProfileLogo({ profile: { name, logoUri } }) {
+export default function ProfileLogo({ profile: { name, logoUri }, size }) {
   const { logoStorage } = useServices();
 
   return (
-    <LogoImage uri={logoUri && logoStorage.getLogoUri(logoUri)} name={name} />
+    <LogoImage
+      uri={logoUri && logoStorage.getLogoUri(logoUri)}
+      name={name}
+      size={size}
+    />
   );
 }

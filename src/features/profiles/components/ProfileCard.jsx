@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Badge from '../../../components/feedback/Badge';
 import Card from '../../../components/layout/Card';
 import Divider from '../../../components/layout/Divider';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import ProfileLogo from '../../../components/profile/ProfileLogo';
 import { useLabels } from '../../../components/proposal/useLabels';
 import AppText from '../../../components/text/AppText';
@@ -13,9 +14,13 @@ import { getSenderDefaults } from '../../../domain/proposal';
 import { SPACING } from '../../../theme/metrics';
 import { useProposalCount } from '../hooks/useProposalCount';
 
+// Below this window width, the full-size logo and name leave no room for a long word.
+const FULL_SIZE_WIDTH = 360;
+
 export default function ProfileCard({ profile, onPress }) {
   const { t } = useTranslation();
   const { formatCurrencyAndTax } = useLabels();
+  const isCompact = useIsNarrow(FULL_SIZE_WIDTH);
   const proposalCount = useProposalCount(profile.id);
 
   const taxLabel = formatCurrencyAndTax(getSenderDefaults(profile));
@@ -28,9 +33,11 @@ export default function ProfileCard({ profile, onPress }) {
   return (
     <Card aria-label={accessibleName} onPress={onPress} style={styles.card}>
       <View style={styles.identity}>
-        <ProfileLogo profile={profile} />
+        <ProfileLogo profile={profile} size={isCompact ? 'md' : 'lg'} />
         <View style={styles.texts}>
-          <AppText variant="heading">{profile.name}</AppText>
+          <AppText variant={isCompact ? 'bodyStrong' : 'heading'}>
+            {profile.name}
+          </AppText>
           <AppText variant="caption" color="onSurfaceVariant">
             {taxLabel}
           </AppText>
