@@ -1,25 +1,34 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
+import { useIsNarrow } from '../layout/useIsNarrow';
 import AmountText from '../text/AmountText';
 import AppText from '../text/AppText';
 
-/** A label and a formatted amount, which moves to its own line when both do not fit. */
+// In points at the default text size. Fits the longest word, "Zwischensumme".
+const MIN_LABEL_WIDTH = 124;
+
+/** A label and a formatted amount. A long label wraps; an amount that still does not fit moves to its own line. */
 export default function AmountRow({
   label,
   value,
   isTotal,
   valueVariant = isTotal ? 'bodyStrong' : 'bodyMedium',
 }) {
+  const { fontScale } = useWindowDimensions();
+  const canWrapLabel = !useIsNarrow() && !isTotal;
   return (
     <View accessible aria-label={`${label}, ${value}`} style={styles.row}>
       <AppText
         variant={isTotal ? 'bodyStrong' : 'body'}
         color={isTotal ? 'onSurface' : 'onSurfaceVariant'}
-        style={styles.label}
+        style={[
+          styles.label,
+          canWrapLabel && { flexBasis: MIN_LABEL_WIDTH * fontScale },
+        ]}
       >
         {label}
       </AppText>
-      <AmountText variant={valueVariant} align="right" style={styles.value}>
+      <AmountText variant={valueVariant} align="right">
         {value}
       </AmountText>
     </View>
@@ -31,8 +40,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: SPACING.md,
   },
-  label: { maxWidth: '100%' },
-  value: { flexGrow: 1 },
+  label: { maxWidth: '100%', flexGrow: 1 },
 });

@@ -46,6 +46,7 @@ export default function ProposalSummary({
         <AppText
           variant="overline"
           color="onSummaryVariant"
+          numberOfLines={1}
           style={styles.client}
         >
           {proposal.clientName.trim() || t('proposal.noClient')}
@@ -85,14 +86,21 @@ export default function ProposalSummary({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  client: { flex: 1, minWidth: 0 },
+  // The status chip moves above a client name that needs the full width.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  client: { maxWidth: '100%' },
   divider: { marginVertical: SPACING.sm },
   fields: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.xl,
+    columnGap: SPACING.lg,
     rowGap: SPACING.sm,
   },
-  field: { maxWidth: '100%' },
+  field: { minWidth: '29%', maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Card from '../../../../components/layout/Card';
+import Divider from '../../../../components/layout/Divider';
 import { SPACING } from '../../../../theme/metrics';
 import CardHeading from './CardHeading';
 
@@ -7,6 +8,7 @@ export default function DetailCard({ icon, title, children }) {
   return (
     <Card style={styles.card}>
       <CardHeading icon={icon} title={title} />
+      <Divider />
       {children}
     </Card>
   );

@@ -62,9 +62,12 @@ export default function LineItemList({
           <CardSegment isFirst style={styles.topSegment}>
             <CardHeading icon={List} title={t('detail.items.title')} />
             {lineItems.length === 0 && (
-              <AppText color="onSurfaceVariant">
-                {t('proposal.missing.lineItems')}
-              </AppText>
+              <>
+                <Divider />
+                <AppText color="onSurfaceVariant">
+                  {t('proposal.missing.lineItems')}
+                </AppText>
+              </>
             )}
           </CardSegment>
         </View>

@@ -1,4 +1,4 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../../../components/feedback/Notice';
 import AmountRow from '../../../../components/proposal/AmountRow';
@@ -15,7 +15,7 @@ export default function ScheduleCard({ proposal, totals }) {
   const { installmentAmounts } = totals;
   const hasAmounts = installmentAmounts.length > 0;
   return (
-    <DetailCard icon={CalendarClock} title={t('document.paymentSchedule')}>
+    <DetailCard icon={ChartPie} title={t('document.paymentSchedule')}>
       {proposal.installments.map(({ label, percent }, index) => (
         <AmountRow
           key={index}

@@ -21,21 +21,21 @@ export default function SenderCard({ sender }) {
   return (
     <DetailCard icon={Building} title={t('document.preparedBy')}>
       <View style={styles.row}>
-        <View style={styles.texts}>
-          <AppText variant="bodyMedium">{name}</AppText>
-          {Boolean(contactText) && (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {contactText}
-            </AppText>
-          )}
-        </View>
-        {Boolean(logoUri) && <ProfileLogo profile={sender} />}
+        {Boolean(logoUri) && <ProfileLogo profile={sender} size="md" />}
+        <AppText variant="bodyStrong" style={styles.name}>
+          {name}
+        </AppText>
       </View>
+      {Boolean(contactText) && (
+        <AppText selectable color="onSurfaceVariant">
+          {contactText}
+        </AppText>
+      )}
     </DetailCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  texts: { flex: 1, gap: SPACING.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  name: { flex: 1 },
 });

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import RetryNotice from '../../../../components/feedback/RetryNotice';
-import Divider from '../../../../components/layout/Divider';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import DetailCard from '../content/DetailCard';
 import TimelineEvent from './TimelineEvent';
@@ -14,7 +13,6 @@ export default function TimelineCard({ proposal, events, error, onRetry }) {
   const { formatTimestampDate } = useFormatter();
   return (
     <DetailCard icon={Clock} title={t('detail.timeline.title')}>
-      <Divider />
       <View>
         <TimelineEntry
           icon={Plus}
