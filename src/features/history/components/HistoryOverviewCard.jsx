@@ -41,7 +41,7 @@ export default function HistoryOverviewCard({ defaultCurrency }) {
       style={styles.card}
       onPress={() => navigation.navigate(ROUTES.INSIGHTS)}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, !isStacked && styles.centered]}>
         <View style={[styles.figures, !isStacked && styles.columns]}>
           <View style={!isStacked && styles.mainColumn}>
             <AppText variant="overline" color="onSummaryVariant">
@@ -50,6 +50,11 @@ export default function HistoryOverviewCard({ defaultCurrency }) {
             <AmountText variant={figureVariant} color="onSummary">
               {awaiting ?? '–'}
             </AmountText>
+            {awaitingNotes.map(note => (
+              <AppText key={note} variant="caption" color="onSummaryVariant">
+                {note}
+              </AppText>
+            ))}
           </View>
           <Divider isVertical={!isStacked} color="summaryDivider" />
           <View>
@@ -64,25 +69,18 @@ export default function HistoryOverviewCard({ defaultCurrency }) {
         <Icon icon={ChevronRight} size="sm" color="onSummaryVariant" />
       </View>
       {/* Never empty, so that the list does not move when the figures load. */}
-      <View style={styles.notes}>
-        {awaitingNotes.map(note => (
-          <AppText key={note} variant="caption" color="onSummaryVariant">
-            {note}
-          </AppText>
-        ))}
-        <AppText variant="label" color="summaryFigure">
-          {followUps ?? t('insights.open')}
-        </AppText>
-      </View>
+      <AppText variant="label" color="summaryFigure">
+        {followUps ?? t('insights.open')}
+      </AppText>
     </SummaryCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.sm, marginRight: -SPACING.xs },
+  centered: { alignItems: 'center' },
   figures: { flex: 1, gap: SPACING.md },
   columns: { flexDirection: 'row' },
   mainColumn: { flex: 1 },
-  notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
 });

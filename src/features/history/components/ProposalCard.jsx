@@ -76,7 +76,9 @@ export default function ProposalCard({ summary, today, ...cardProps }) {
           </AppText>
         </View>
         <View style={[styles.figures, isStacked && styles.figureRow]}>
-          <AmountText>{total}</AmountText>
+          <AmountText style={isStacked && styles.stackedTotal}>
+            {total}
+          </AmountText>
           <StatusChip status={summary.status} />
         </View>
       </View>
@@ -95,5 +97,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xs,
   },
-  figureRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  figureRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  stackedTotal: { flexGrow: 1 },
 });
