@@ -39,6 +39,7 @@ export default function Notice({
           role={isAlert ? 'alert' : undefined}
           variant="caption"
           color={foreground}
+          style={styles.message}
         >
           {message}
         </AppText>
@@ -73,13 +74,15 @@ const styles = StyleSheet.create({
   icon: { height: SIZES.touchTarget, justifyContent: 'center' },
   content: {
     flex: 1,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
     padding: SPACING.md,
     paddingLeft: SPACING.sm,
   },
-  action: {
-    alignSelf: 'flex-start',
-    marginLeft: -SPACING.sm,
-    marginBottom: -SPACING.md,
-  },
+  message: { maxWidth: '100%' },
+  action: { marginHorizontal: -SPACING.sm, marginVertical: -SPACING.md },
 });

@@ -9,7 +9,12 @@ import ScreenHeader from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
 import { useIsShort } from './useIsShort';
 
-export default function Screen({ footer, children, ...headerProps }) {
+export default function Screen({
+  footer,
+  hasTintedBody,
+  children,
+  ...headerProps
+}) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const { bottomInset, keyboardOverlap } = useBottomInset();
@@ -24,7 +29,9 @@ export default function Screen({ footer, children, ...headerProps }) {
     >
       <ScreenHeader {...headerProps} />
       <FooterHeightContext value={footer ? footerHeight : 0}>
-        <View style={styles.content}>{children}</View>
+        <View style={[styles.body, hasTintedBody && styles.tintedBody]}>
+          <View style={styles.content}>{children}</View>
+        </View>
       </FooterHeightContext>
       {footer && (
         <KeyboardStickyView
@@ -42,6 +49,8 @@ export default function Screen({ footer, children, ...headerProps }) {
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  tintedBody: { backgroundColor: colors.surfaceVariant },
   content: { ...CONTENT_COLUMN, flex: 1 },
   footer: {
     borderTopWidth: 1,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme/metrics';
+import { SIZES, SPACING } from '../../theme/metrics';
 import { useIsNarrow } from '../layout/useIsNarrow';
 import AmountText from '../text/AmountText';
 import AppText from '../text/AppText';
@@ -7,19 +7,21 @@ import { useLineItemTexts } from './useLineItemTexts';
 
 // An amount that would leave the description less than this moves to its own line.
 const MIN_TEXT_WIDTH = 120;
-// A longer amount comes with a unit price that needs the full width too.
+// A longer amount comes with a unit price that needs a phone's full width too.
 const MAX_INLINE_AMOUNT_LENGTH = 16;
 
 /** `isSelected` marks an optional line that the client chose. */
 export default function LineItemSummary({ lineItem, currency, isSelected }) {
   const isNarrow = useIsNarrow();
+  const isPhoneWidth = useIsNarrow(SIZES.maxContentWidth);
   const { calculation, discount, note, amount } = useLineItemTexts(
     lineItem,
     currency,
     isSelected,
   );
   const isCounted = !lineItem.isOptional || isSelected;
-  const isStacked = isNarrow || amount.length > MAX_INLINE_AMOUNT_LENGTH;
+  const isStacked =
+    isNarrow || (isPhoneWidth && amount.length > MAX_INLINE_AMOUNT_LENGTH);
 
   return (
     <View style={styles.row}>

@@ -50,6 +50,7 @@ export default function PdfPreview({
 
   return (
     <Screen
+      hasTintedBody
       title={fileName}
       subtitle={subtitle}
       onBack={onBack}
