@@ -44,13 +44,13 @@ export default function BackupReview({ backup, onCancel, onBack }) {
           value={formatter.formatDateTime(backup.createdAt)}
           caption={t('backup.restore.checked')}
         />
+        {!isDeviceEmpty(backup) && (
+          <Notice tone="warning" message={t('backup.restore.warning')} />
+        )}
         <CountComparison
           backupCounts={backup.recordCounts}
           deviceCounts={backup.deviceRecordCounts}
         />
-        {!isDeviceEmpty(backup) && (
-          <Notice tone="warning" message={t('backup.restore.warning')} />
-        )}
         <Footnote>{t('backup.restore.unaffected')}</Footnote>
       </ScrollBody>
     </Screen>
