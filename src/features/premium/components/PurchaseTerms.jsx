@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import AppPressable from '../../../components/buttons/AppPressable';
 import AppText from '../../../components/text/AppText';
 import { ROUTES } from '../../../constants/routeNames';
-import { SPACING } from '../../../theme/metrics';
+import { SIZES, SPACING } from '../../../theme/metrics';
+import { TYPOGRAPHY } from '../../../theme/typography';
 
 /** The renewal terms and legal links that both stores require beside the purchase button. */
 export default function PurchaseTerms({ selectedPackage }) {
@@ -16,7 +17,7 @@ export default function PurchaseTerms({ selectedPackage }) {
   ];
 
   return (
-    <View>
+    <View style={styles.terms}>
       {selectedPackage && (
         <AppText variant="footnote" color="onSurfaceVariant" align="center">
           {t(`premium.periods.${selectedPackage.period}.renewal`, {
@@ -48,6 +49,11 @@ export default function PurchaseTerms({ selectedPackage }) {
 }
 
 const styles = StyleSheet.create({
+  // Reserves the renewal line, so that the purchase button does not move when the prices load.
+  terms: {
+    minHeight: TYPOGRAPHY.footnote.lineHeight + SIZES.touchTarget,
+    justifyContent: 'flex-end',
+  },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { justifyContent: 'center', paddingHorizontal: SPACING.sm },
   linkText: { textDecorationLine: 'underline' },
