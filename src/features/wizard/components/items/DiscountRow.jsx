@@ -46,6 +46,5 @@ const styles = StyleSheet.create({
   card: {
     marginTop: SPACING.md,
     paddingVertical: SPACING.xxs,
-    paddingHorizontal: SPACING.md,
   },
 });

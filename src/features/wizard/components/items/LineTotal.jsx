@@ -27,7 +27,7 @@ export default function LineTotal() {
   );
   const netText = total
     ? labels.formatAmount(total.net, currency, billingPeriod)
-    : '—';
+    : '–';
 
   return (
     <View
