@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createSqlJsDriver } from '../../../dev/fakes/sqlJsDriver';
+import { saveSettings } from '../../../src/store/slices/settingsSlice';
 import {
   addPickedFile,
   editBackupDatabase,
@@ -48,6 +49,17 @@ test('shows the backup’s date and counts beside the device’s', async () => {
     ),
   ).toBeOnTheScreen();
   expect(screen.getByText(/^9 Jan 2027, /)).toBeOnTheScreen();
+});
+
+test('shows the backup’s date in the chosen date format', async () => {
+  const { services, runThunk } = await createTestStore(createTestServices());
+  await runThunk(saveSettings({ dateFormat: 'yyyy-MM-dd' }));
+  await renderApp(services);
+  await pressButton('Restore a backup');
+
+  await chooseFile(services);
+
+  expect(await screen.findByText(/^2027-01-09, /)).toBeOnTheScreen();
 });
 
 test('names the cause of a refusal', async () => {
