@@ -1,6 +1,6 @@
-import { chooseBackupFile } from '../support/backupFiles';
+import { tapButton } from '../support/controls';
+import { chooseBackupFile } from '../support/filePickers';
 import { expect, test } from '../support/fixtures';
-import { tapButton } from '../support/proposalScreens';
 
 test('backs up, then restores into an empty app', async ({
   page,

@@ -1,5 +1,5 @@
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/proposalScreens';
 
 const LEFT_SWIPE = { deltaX: -200 };
 

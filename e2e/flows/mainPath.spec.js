@@ -1,5 +1,6 @@
+import { getButton, getField } from '../support/controls';
+import { chooseLogo } from '../support/filePickers';
 import { expect, test } from '../support/fixtures';
-import { chooseLogo, getButton, getField } from '../support/proposalScreens';
 
 test('a first proposal is written, shared, marked Sent and kept after a restart', async ({
   page,

@@ -1,9 +1,9 @@
 import { createRenovationSample } from '../../dev/samples/renovationQuote';
+import { getField, tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { enterSections, getItemRow, openItemsStep } from '../support/itemsStep';
-import { getField, tapButton } from '../support/proposalScreens';
 
-test.use({ locale: 'fr-FR', contextOptions: { reducedMotion: 'reduce' } });
+test.use({ locale: 'fr-FR', reducedMotion: 'reduce' });
 
 test('the French renovation quote, entered through the screens, reaches its stated totals on step 4 and in the PDF', async ({
   page,

@@ -1,8 +1,8 @@
-import { chooseBackupFile } from '../support/backupFiles';
+import { getField, tapButton } from '../support/controls';
+import { chooseBackupFile } from '../support/filePickers';
 import { expect, test } from '../support/fixtures';
-import { getField, tapButton } from '../support/proposalScreens';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use({ reducedMotion: 'reduce' });
 
 test('a repeat proposal is revised, signed, backed up and restored into an empty app', async ({
   page,

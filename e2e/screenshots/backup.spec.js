@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { chooseBackupFile } from '../support/backupFiles';
+import { chooseBackupFile } from '../support/filePickers';
 import { expect, test } from '../support/fixtures';
 
 const BACKUP_PATH = path.join(

@@ -1,19 +1,16 @@
+import { scrollToHeading, tapButton } from '../support/controls';
 import {
   exposeDatabaseConnection,
   failDatabaseReads,
 } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
-import {
-  openProposal,
-  scrollToHeading,
-  tapButton,
-} from '../support/proposalScreens';
+import { openProposal } from '../support/proposalScreens';
 
 test.use({ reducedMotion: 'reduce' });
 
 test('sent proposal', async ({ page, openApp, captureScreen, t }) => {
   await openApp({ isDemo: true });
-  await openProposal({ page }, 'Website redesign');
+  await openProposal(page, 'Website redesign');
   await captureScreen('detail-sent');
 
   await tapButton(page, t('detail.mark.Accepted'));
@@ -60,7 +57,7 @@ test('incomplete draft', async ({ page, openApp, captureScreen, t }) => {
 
 test('signing', async ({ page, openApp, captureScreen, swipe, t }) => {
   await openApp({ isDemo: true });
-  await openProposal({ page }, 'Website redesign');
+  await openProposal(page, 'Website redesign');
   await tapButton(page, new RegExp(`^${t('detail.actions.sign')}`));
   await expect(page.getByText(t('detail.signing.continue'))).toBeVisible();
   await captureScreen('signing-review');
@@ -134,7 +131,7 @@ test('long proposal and failed read', async ({
 }) => {
   await openApp({ isDemo: true, configureServices: exposeDatabaseConnection });
   await evaluateServices(enlargeDraft);
-  await openProposal({ page }, 'Booking app');
+  await openProposal(page, 'Booking app');
   await captureScreen('detail-long');
   await page.getByText(t('labels.subtotal')).scrollIntoViewIfNeeded();
   await captureScreen('detail-long-totals');

@@ -1,4 +1,5 @@
 import { createWebsiteRedesignSample } from '../../dev/samples/websiteRedesign';
+import { getField, tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   dragLine,
@@ -7,7 +8,6 @@ import {
   getItemRow,
   openItemsStep,
 } from '../support/itemsStep';
-import { getField, tapButton } from '../support/proposalScreens';
 
 test.use({ reducedMotion: 'reduce' });
 

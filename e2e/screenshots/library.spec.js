@@ -1,9 +1,10 @@
+import { getField, tapButton } from '../support/controls';
 import {
   exposeDatabaseConnection,
   failDatabaseReads,
 } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
-import { getField, openProposal, tapButton } from '../support/proposalScreens';
+import { openProposal } from '../support/proposalScreens';
 
 test('saved lists', async ({ page, openApp, captureScreen, t }) => {
   await openApp({ isDemo: true });
@@ -64,7 +65,7 @@ test('empty and failed lists', async ({
 
 test('save as template', async ({ page, openApp, captureScreen, t }) => {
   await openApp({ isDemo: true });
-  await openProposal({ page }, 'Booking app');
+  await openProposal(page, 'Booking app');
 
   await tapButton(page, t('common.moreActions'));
   await tapButton(page, t('detail.actions.saveTemplate'));

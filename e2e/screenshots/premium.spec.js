@@ -1,5 +1,5 @@
+import { tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { tapButton } from '../support/proposalScreens';
 
 test('paywall states', async ({
   page,

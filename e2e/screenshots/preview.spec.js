@@ -1,5 +1,6 @@
+import { tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { openProposal, tapButton } from '../support/proposalScreens';
+import { openProposal } from '../support/proposalScreens';
 
 test.use({ reducedMotion: 'reduce' });
 
@@ -14,7 +15,7 @@ test('PDF preview', async ({
     page.getByRole('radio', { name: t(`preview.designs.${design}`) }).tap();
 
   await openApp({ isDemo: true });
-  await openProposal({ page }, 'Booking app');
+  await openProposal(page, 'Booking app');
   await captureScreen('detail-draft');
 
   await tapButton(page, t('detail.actions.preview'));

@@ -1,5 +1,6 @@
+import { getButton } from '../support/controls';
+import { chooseLogo } from '../support/filePickers';
 import { expect, test } from '../support/fixtures';
-import { chooseLogo, getButton } from '../support/proposalScreens';
 
 const LONG_NAME =
   'Architektur- und Ingenieurgemeinschaft Sonnenschein, Müller-Lüdenscheid & Söhne';

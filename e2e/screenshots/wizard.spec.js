@@ -1,10 +1,10 @@
+import { getButton, getField } from '../support/controls';
 import {
   exposeDatabaseConnection,
   failDatabaseReads,
   failDatabaseWrites,
 } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
-import { getButton, getField } from '../support/proposalScreens';
 
 const getStep = (page, step) => page.getByRole('tab').nth(step - 1);
 

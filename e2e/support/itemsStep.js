@@ -1,6 +1,6 @@
 import { toMajorUnits } from '../../src/domain/money';
+import { getField, tapButton } from './controls';
 import { expect } from './fixtures';
-import { getField, tapButton } from './proposalScreens';
 
 const DRAG_STEP_COUNT = 30;
 
