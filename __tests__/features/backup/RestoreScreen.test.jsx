@@ -8,7 +8,7 @@ import {
 } from '../../support/backupFixtures';
 import { pressButton } from '../../support/controls';
 import { createTestServices, renderApp } from '../../support/renderApp';
-import { createTestStore } from '../../support/storeFixtures';
+import { createScreenStore } from '../../support/screenFixtures';
 
 const RESTORED_ROW = { name: /^Support retainer/ };
 const DEVICE_ROW = { name: /^Kitchen fitting/ };
@@ -19,7 +19,7 @@ async function openRestoreFromSettings() {
 }
 
 async function openRestoreWithProposal() {
-  const { services, addProposal } = await createTestStore(createTestServices());
+  const { services, addProposal } = await createScreenStore();
   await addProposal({ title: 'Kitchen fitting' });
   await renderApp(services);
   await openRestoreFromSettings();
@@ -52,7 +52,7 @@ test('shows the backup’s date and counts beside the device’s', async () => {
 });
 
 test('shows the backup’s date in the chosen date format', async () => {
-  const { services, runThunk } = await createTestStore(createTestServices());
+  const { services, runThunk } = await createScreenStore();
   await runThunk(saveSettings({ dateFormat: 'yyyy-MM-dd' }));
   await renderApp(services);
   await pressButton('Restore a backup');
