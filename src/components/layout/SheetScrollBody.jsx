@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { SPACING } from '../../theme/metrics';
@@ -16,8 +16,7 @@ export default function SheetScrollBody({ children }) {
   const contentRef = useRef(null);
   const scrollOffsetRef = useRef(0);
   const [isOverflowing, updateHeights] = useScrollOverflow();
-  // The dividers stay mounted, so that showing them does not resize the viewport.
-  const dividerColor = isOverflowing ? 'divider' : 'surface';
+  const [isScrolled, setIsScrolled] = useState(false);
 
   function revealFocusedInput(viewport) {
     if (!KeyboardController.isVisible()) return;
@@ -37,13 +36,15 @@ export default function SheetScrollBody({ children }) {
     revealFocusedInput(layout);
   }
 
-  function storeScrollOffset({ nativeEvent }) {
+  function handleScroll({ nativeEvent }) {
     scrollOffsetRef.current = nativeEvent.contentOffset.y;
+    setIsScrolled(nativeEvent.contentOffset.y > 0);
   }
 
   return (
     <>
-      <Divider color={dividerColor} />
+      {/* The dividers stay mounted, so that showing them does not resize the viewport. */}
+      <Divider color={isScrolled ? 'divider' : 'surface'} />
       <ScrollView
         ref={scrollViewRef}
         alwaysBounceVertical={false}
@@ -53,13 +54,13 @@ export default function SheetScrollBody({ children }) {
         onContentSizeChange={(_width, contentHeight) =>
           updateHeights({ contentHeight })
         }
-        onScroll={storeScrollOffset}
+        onScroll={handleScroll}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {children}
         </View>
       </ScrollView>
-      <Divider color={dividerColor} />
+      <Divider color={isOverflowing ? 'divider' : 'surface'} />
     </>
   );
 }
