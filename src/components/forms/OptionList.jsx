@@ -13,7 +13,7 @@ export default function OptionList({ label, options, value, onSelect }) {
             role="radio"
             aria-checked={option.value === value}
             title={option.label}
-            trailing={<RadioIcon isSelected={option.value === value} />}
+            trailing={option.value === value && <RadioIcon isSelected />}
             onPress={() => onSelect(option.value)}
           />
         ))}
