@@ -23,6 +23,10 @@ export function calculateLineNet(lineItem) {
   return calculateLineTotal(lineItem).net;
 }
 
+export function isLineCounted({ id, isOptional }, selectedLineItemIds) {
+  return !isOptional || selectedLineItemIds.includes(id);
+}
+
 /** Returns the sum of the installments' percentages as a decimal string. */
 export function sumInstallmentPercents(installments) {
   return installments
@@ -89,9 +93,8 @@ function calculateInstallmentAmounts({ installments = [] }, total) {
  * has a `billingPeriod` and the same amounts as the one-time totals.
  */
 export function calculateTotals(proposal, selectedLineItemIds = []) {
-  const selectedIds = new Set(selectedLineItemIds);
   const pricedLines = proposal.lineItems
-    .filter(lineItem => !lineItem.isOptional || selectedIds.has(lineItem.id))
+    .filter(lineItem => isLineCounted(lineItem, selectedLineItemIds))
     .map(lineItem => ({ lineItem, ...calculateLineTotal(lineItem) }));
   const linesByPeriod = groupBy(
     pricedLines,

@@ -1,7 +1,11 @@
 import { toCalendarDate } from '../../domain/dates';
 import { toMajorUnits } from '../../domain/money';
 import { getLineTaxRates } from '../../domain/taxes';
-import { calculateLineNet, calculateTotals } from '../../domain/totals';
+import {
+  calculateLineNet,
+  calculateTotals,
+  isLineCounted,
+} from '../../domain/totals';
 
 // A row's keys are its columns, in order, and name their headers under `backup.csv.columns`.
 
@@ -58,8 +62,6 @@ function buildLineItemRows(proposal, t) {
 
   return proposal.lineItems.map(lineItem => {
     const [taxRate, secondTaxRate] = getLineTaxRates(lineItem, proposal);
-    const isCounted =
-      !lineItem.isOptional || selectedLineItemIds.includes(lineItem.id);
     return {
       ...identityCells,
       section: sections.find(({ id }) => id === lineItem.sectionId)?.title,
@@ -78,7 +80,7 @@ function buildLineItemRows(proposal, t) {
         `backup.csv.billingPeriods.${lineItem.billingPeriod ?? 'once'}`,
       ),
       isOptional: formatBoolean(lineItem.isOptional, t),
-      isCounted: formatBoolean(isCounted, t),
+      isCounted: formatBoolean(isLineCounted(lineItem, selectedLineItemIds), t),
     };
   });
 }

@@ -1,14 +1,12 @@
 import { groupBy } from '../../../domain/objects';
-import { isRecurringOnly } from '../../../domain/totals';
+import { isLineCounted, isRecurringOnly } from '../../../domain/totals';
 import { buildLineList } from './lineList';
 import { buildLineTable } from './lineTable';
 import { buildRecurringTotals } from './totals';
 
 /** A selected option stands among the counted lines, so that each subtotal adds up on the page. */
 function getLineGroup(lineItem, { totals, selectedLineItemIds }) {
-  if (lineItem.isOptional && !selectedLineItemIds.includes(lineItem.id)) {
-    return 'optional';
-  }
+  if (!isLineCounted(lineItem, selectedLineItemIds)) return 'optional';
   return lineItem.billingPeriod && !isRecurringOnly(totals)
     ? 'recurring'
     : 'counted';
