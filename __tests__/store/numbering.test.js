@@ -1,7 +1,7 @@
 import { deleteProposal } from '../../src/store/slices/proposalsSlice';
 import {
   previewNextNumber,
-  saveSettings,
+  savePreferences,
 } from '../../src/store/slices/settingsSlice';
 import { createTestStore } from '../support/storeFixtures';
 
@@ -18,7 +18,7 @@ test('numbers proposals in sequence', async () => {
 
 test('uses the prefix and next number from the settings', async () => {
   const { addProposal, runThunk } = await createTestStore();
-  await runThunk(saveSettings({ numberPrefix: 'Q/2027/', nextNumber: 42 }));
+  await runThunk(savePreferences({ numberPrefix: 'Q/2027/', nextNumber: 42 }));
 
   const proposal = await addProposal();
 
@@ -29,7 +29,7 @@ test('does not reuse the number of a deleted proposal after the next number is r
   const { addProposal, runThunk } = await createTestStore();
   const { id } = await addProposal();
   await runThunk(deleteProposal(id));
-  await runThunk(saveSettings({ nextNumber: 1 }));
+  await runThunk(savePreferences({ nextNumber: 1 }));
 
   const proposal = await addProposal();
 
@@ -38,9 +38,9 @@ test('does not reuse the number of a deleted proposal after the next number is r
 
 test('skips a number that another prefix already produced', async () => {
   const { addProposal, runThunk } = await createTestStore();
-  await runThunk(saveSettings({ numberPrefix: 'A1', nextNumber: 1 }));
+  await runThunk(savePreferences({ numberPrefix: 'A1', nextNumber: 1 }));
   await addProposal();
-  await runThunk(saveSettings({ numberPrefix: 'A', nextNumber: 10001 }));
+  await runThunk(savePreferences({ numberPrefix: 'A', nextNumber: 10001 }));
 
   const proposal = await addProposal();
 

@@ -1,18 +1,24 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isFulfilled } from '@reduxjs/toolkit';
 import { findAvailableNumber } from '../../database/repositories/numberRepository';
 import {
   getSettings,
   updateSettings,
 } from '../../database/repositories/settingsRepository';
 import { appDataLoaded } from '../actions';
-import { createTransactionThunk } from '../createThunk';
+import { createTransactionThunk, createWriteThunk } from '../createThunk';
 
 export const loadSettings = createTransactionThunk(
   'settings/load',
   getSettings,
 );
 
-/** Takes the changed settings. */
+/** Takes settings that the user changed, which the last backup then lacks. */
+export const savePreferences = createWriteThunk(
+  'settings/savePreferences',
+  updateSettings,
+);
+
+/** Takes settings that the app maintains, such as the premium status and the backup dates. */
 export const saveSettings = createTransactionThunk(
   'settings/save',
   updateSettings,
@@ -37,8 +43,10 @@ const settingsSlice = createSlice({
   extraReducers: builder => {
     builder
       .addCase(appDataLoaded, (_state, { payload }) => payload.settings)
-      .addCase(loadSettings.fulfilled, (_state, { payload }) => payload)
-      .addCase(saveSettings.fulfilled, (_state, { payload }) => payload);
+      .addMatcher(
+        isFulfilled(loadSettings, savePreferences, saveSettings),
+        (_state, { payload }) => payload,
+      );
   },
 });
 

@@ -14,7 +14,7 @@ import {
 } from '../../../domain/schemas/numberingSchema';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import {
-  saveSettings,
+  savePreferences,
   selectSettings,
 } from '../../../store/slices/settingsSlice';
 import NumberExample from './NumberExample';
@@ -32,7 +32,7 @@ export default function NumberingSheet({ onClose }) {
     defaultValues: { numberPrefix, nextNumber: String(nextNumber) },
   });
   const [saveNumbering] = useAsyncAction(async numbering => {
-    await dispatch(saveSettings(numbering)).unwrap();
+    await dispatch(savePreferences(numbering)).unwrap();
     onClose();
   });
 

@@ -4,7 +4,7 @@ import PickerSheet from '../../../components/forms/PickerSheet';
 import ListRow from '../../../components/layout/ListRow';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import {
-  saveSettings,
+  savePreferences,
   selectSettings,
 } from '../../../store/slices/settingsSlice';
 
@@ -20,7 +20,7 @@ export default function SettingPickerRow({
   const settings = useSelector(selectSettings);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [saveValue] = useAsyncAction(value =>
-    dispatch(saveSettings({ [settingName]: value })).unwrap(),
+    dispatch(savePreferences({ [settingName]: value })).unwrap(),
   );
 
   return (
