@@ -19,6 +19,7 @@ export default function Button({
   color = LABEL_COLORS[variant],
   icon,
   trailingIcon,
+  isDisabled,
   isLoading,
   isCompact,
   style,
@@ -27,14 +28,17 @@ export default function Button({
   const { colors } = useTheme();
   const styles = useStyles();
   const hasSmallLabel = isCompact || variant === 'text';
+  const hasNeutralFill = variant === 'primary' && isDisabled && !isLoading;
   return (
     <AppPressable
       aria-label={label}
+      isDisabled={isDisabled}
       isLoading={isLoading}
       style={[
         styles.button,
         isCompact && styles.compact,
         styles[variant],
+        hasNeutralFill && styles.neutralFill,
         style,
       ]}
       {...pressableProps}
@@ -67,6 +71,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg },
   primary: { backgroundColor: colors.primary },
+  neutralFill: { backgroundColor: colors.onSurfaceVariant },
   secondary: {
     borderWidth: 1,
     borderColor: colors.divider,

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
+    minWidth: '31%',
     maxWidth: '100%',
     gap: SPACING.xxs,
     padding: SPACING.md,
