@@ -10,8 +10,6 @@ const PLATFORM_DIRECTORIES = [
   'acceptance',
   'components',
   'features',
-  'hooks',
-  'navigation',
   'services',
 ];
 

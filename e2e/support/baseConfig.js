@@ -8,26 +8,16 @@ const STATIC_SERVER_URL = `http://127.0.0.1:${STATIC_SERVER_PORT}`;
 // The address of a running `npm run dev`, which replaces the static export.
 const devServerUrl = process.env.E2E_BASE_URL;
 
-// Workers load this file again, and inherit the runner's value.
-process.env.E2E_RUN_ID ??= String(process.pid);
-
-const devServerConfig = {
-  workers: 1,
-  outputDir: path.join(BUILD_DIRECTORY, `e2e-runs/${process.env.E2E_RUN_ID}`),
-};
-
-const staticExportConfig = {
-  outputDir: path.join(BUILD_DIRECTORY, 'e2e'),
-  webServer: {
-    command: `npm run export:web && npx sirv dev/dist --host 127.0.0.1 --port ${STATIC_SERVER_PORT} --quiet`,
-    url: STATIC_SERVER_URL,
-    timeout: 600_000,
-  },
+const STATIC_SERVER = {
+  command: `npm run export:web && npx sirv dev/dist --host 127.0.0.1 --port ${STATIC_SERVER_PORT} --quiet`,
+  url: STATIC_SERVER_URL,
+  timeout: 600_000,
 };
 
 /** What the end-to-end tests and the screenshots share. */
 const baseConfig = {
-  ...(devServerUrl ? devServerConfig : staticExportConfig),
+  webServer: devServerUrl ? undefined : STATIC_SERVER,
+  outputDir: path.join(BUILD_DIRECTORY, 'e2e'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 240_000,

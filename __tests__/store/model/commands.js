@@ -12,7 +12,7 @@ import {
   deleteProposal,
   duplicateProposal,
 } from '../../../src/store/slices/proposalsSlice';
-import { saveSettings } from '../../../src/store/slices/settingsSlice';
+import { savePreferences } from '../../../src/store/slices/settingsSlice';
 import { createBackupFile } from '../../../src/store/thunks/backupThunks';
 import {
   purchasePremium,
@@ -143,7 +143,7 @@ export const COMMANDS = {
   changeNumbering: {
     run: ({ runThunk }, _model, step) =>
       runThunk(
-        saveSettings({
+        savePreferences({
           numberPrefix: pickValue(['PR-', 'Q/'], step),
           nextNumber: 1,
         }),
