@@ -21,6 +21,7 @@ test('item list and editor', async ({ page, captureScreen, t }) => {
 
   await enterSections({ page, t }, createWebsiteRedesignSample().content);
   await expect(getItemRow(page, 'Product photography')).toBeVisible();
+  await expect(page.getByText(t('wizard.saveStatus.saved'))).toBeVisible();
   await captureScreen('items-list');
 
   await getItemRow(page, 'Storefront build').tap();
