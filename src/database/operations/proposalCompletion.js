@@ -10,26 +10,25 @@ import { getSettings } from '../repositories/settingsRepository';
 import { profileTable, proposalTable } from '../tables';
 
 /**
- * Returns the proposal if it meets the export requirements, after saving its
- * client and items. They are saved once per edit, so reopening an old proposal
- * does not undo what the user changed or deleted in the saved lists.
+ * Checks the export requirements, then saves the proposal's client and items.
+ * They are saved once per edit, so reopening an old proposal does not undo what
+ * the user changed or deleted in the saved lists.
  */
-async function completeProposal(transaction, proposalId, context) {
-  const proposal = await getProposal(transaction, proposalId);
+async function completeProposal(transaction, proposal, context) {
   assertExportable(proposal);
-  if (!proposal.isSavedToLibrary) {
-    await saveProposalClient(transaction, proposal, context);
-    await saveProposalLineItems(transaction, proposal, context);
-    await proposalTable.updateRecord(transaction, proposalId, {
-      isSavedToLibrary: true,
-    });
-  }
-  return proposal;
+  if (proposal.isSavedToLibrary) return;
+
+  await saveProposalClient(transaction, proposal, context);
+  await saveProposalLineItems(transaction, proposal, context);
+  await proposalTable.updateRecord(transaction, proposal.id, {
+    isSavedToLibrary: true,
+  });
 }
 
 /** Ends the wizard, so that the next edit starts at its first step. */
 export async function finishProposal(transaction, proposalId, context) {
-  await completeProposal(transaction, proposalId, context);
+  const proposal = await getProposal(transaction, proposalId);
+  await completeProposal(transaction, proposal, context);
   await proposalTable.updateRecord(transaction, proposalId, {
     wizardStep: WIZARD_STEPS.SENDER,
   });
@@ -37,12 +36,12 @@ export async function finishProposal(transaction, proposalId, context) {
 }
 
 /** Refreshes `senderSnapshot` and returns the document snapshot to print or to store as a revision. */
-export async function prepareExport(transaction, proposalId, context) {
+export async function prepareSnapshot(transaction, proposal, context) {
   const { deviceLocale, timestamp } = context;
-  const proposal = await completeProposal(transaction, proposalId, context);
+  await completeProposal(transaction, proposal, context);
   const profile = await profileTable.getRecord(transaction, proposal.profileId);
   const sender = pickFields(profile, PROFILE_FIELDS);
-  await proposalTable.updateRecord(transaction, proposalId, {
+  await proposalTable.updateRecord(transaction, proposal.id, {
     senderSnapshot: sender,
   });
 
@@ -54,4 +53,9 @@ export async function prepareExport(transaction, proposalId, context) {
     deviceLocale,
     timestamp,
   });
+}
+
+export async function prepareExport(transaction, proposalId, context) {
+  const proposal = await getProposal(transaction, proposalId);
+  return prepareSnapshot(transaction, proposal, context);
 }

@@ -8,7 +8,7 @@ import {
 import { getProposal } from '../repositories/proposalRepository';
 import { insertRevision } from '../repositories/revisionRepository';
 import { proposalTable } from '../tables';
-import { prepareExport } from './proposalCompletion';
+import { prepareSnapshot } from './proposalCompletion';
 
 /**
  * Marks the proposal as `status`. Sending a draft stores a revision, and a
@@ -29,7 +29,7 @@ export async function changeProposalStatus(
   const totals = calculateTotals(proposal, selectedLineItemIds);
 
   if (proposal.status === STATUS.DRAFT) {
-    const snapshot = await prepareExport(transaction, proposalId, context);
+    const snapshot = await prepareSnapshot(transaction, proposal, context);
     await insertRevision(transaction, { proposalId, snapshot }, context);
   } else {
     await retractCurrentDecision(transaction, proposalId, context);
