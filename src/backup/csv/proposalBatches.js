@@ -1,18 +1,8 @@
-import { findCurrentDecision } from '../../database/repositories/decisionRepository';
+import { listSelectedLineItemIds } from '../../database/repositories/decisionRepository';
 import { listProfiles } from '../../database/repositories/profileRepository';
 import { lineItemTable, proposalTable } from '../../database/tables';
 import { groupBy } from '../../domain/objects';
-import { STATUS } from '../../domain/status';
 import { forEachRowBatch } from '../rowBatches';
-
-async function listSelectedLineItemIds(transaction, record, lineItems) {
-  const hasSelection =
-    record.status === STATUS.ACCEPTED &&
-    lineItems.some(({ isOptional }) => isOptional);
-  if (!hasSelection) return [];
-  const acceptance = await findCurrentDecision(transaction, record.id);
-  return acceptance?.selectedLineItemIds ?? [];
-}
 
 async function listProposals(transaction, { clause, parameters }, profiles) {
   const records = await proposalTable.selectRecords(transaction, {
@@ -30,14 +20,13 @@ async function listProposals(transaction, { clause, parameters }, profiles) {
   const proposals = [];
   for (const record of records) {
     const lineItems = lineItemsByProposalId.get(record.id) ?? [];
+    const hasOptions = lineItems.some(({ isOptional }) => isOptional);
     proposals.push({
       ...record,
       lineItems,
-      selectedLineItemIds: await listSelectedLineItemIds(
-        transaction,
-        record,
-        lineItems,
-      ),
+      selectedLineItemIds: hasOptions
+        ? await listSelectedLineItemIds(transaction, record)
+        : [],
       senderName: profiles.find(({ id }) => id === record.profileId).name,
     });
   }

@@ -1,3 +1,4 @@
+import { STATUS } from '../../domain/status';
 import { decisionTable } from '../tables';
 import { getLatestRevisionId } from './revisionRepository';
 
@@ -6,12 +7,19 @@ export function getDecision(transaction, decisionId) {
 }
 
 /** Returns the uncorrected decision on the proposal's latest revision, if there is one. */
-export async function findCurrentDecision(transaction, proposalId) {
+async function findCurrentDecision(transaction, proposalId) {
   const [decision] = await decisionTable.selectRecords(transaction, {
     clause: 'WHERE revisionId = ? AND correctedAt IS NULL',
     parameters: [await getLatestRevisionId(transaction, proposalId)],
   });
   return decision;
+}
+
+/** The options that the client chose count only while the proposal is Accepted. */
+export async function listSelectedLineItemIds(transaction, { id, status }) {
+  if (status !== STATUS.ACCEPTED) return [];
+  const acceptance = await findCurrentDecision(transaction, id);
+  return acceptance?.selectedLineItemIds ?? [];
 }
 
 /** Returns the decisions on all of the proposal's revisions, oldest first. */

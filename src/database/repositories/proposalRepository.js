@@ -13,22 +13,18 @@ import {
   toStoredTotals,
 } from '../../domain/totals';
 import { profileTable, proposalTable } from '../tables';
-import { findCurrentDecision } from './decisionRepository';
+import { listSelectedLineItemIds } from './decisionRepository';
 import { listLineItems, replaceLineItems } from './lineItemRepository';
 import { countRevisions } from './revisionRepository';
 
 /** Returns the proposal's row with its `lineItems`, `revisionCount` and `selectedLineItemIds`. */
 export async function getProposal(transaction, proposalId) {
   const record = await proposalTable.getRecord(transaction, proposalId);
-  const acceptance =
-    record.status === STATUS.ACCEPTED
-      ? await findCurrentDecision(transaction, proposalId)
-      : null;
   return {
     ...record,
     lineItems: await listLineItems(transaction, proposalId),
     revisionCount: await countRevisions(transaction, proposalId),
-    selectedLineItemIds: acceptance?.selectedLineItemIds ?? [],
+    selectedLineItemIds: await listSelectedLineItemIds(transaction, record),
   };
 }
 
