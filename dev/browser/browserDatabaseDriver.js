@@ -10,6 +10,8 @@ import { createInMemoryDatabase } from '../createInMemoryDatabase';
 const FORMAT_VERSION_RANGE = [18, 20];
 const ROLLBACK_JOURNAL_VERSION = 1;
 
+const SYNCHRONOUS_OFF = 0;
+
 async function openChunks(chunks) {
   if (chunks.length === 0)
     return openDatabaseAsync(':memory:', { useNewConnection: true });
@@ -38,6 +40,18 @@ async function createTemporaryDatabase() {
   return createInMemoryDatabase({ openChunks, copyToBytes, attachDatabase });
 }
 
+async function configureConnection(connection) {
+  // Without shared memory, WAL needs an exclusive lock before the first read.
+  await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+
+  // expo-sqlite returns an open connection again, and `synchronous` cannot be set during its transaction.
+  const { synchronous } = await connection.getFirstAsync('PRAGMA synchronous');
+  if (synchronous === SYNCHRONOUS_OFF) return;
+
+  // Browser file access is slow.
+  await connection.execAsync(`PRAGMA synchronous = ${SYNCHRONOUS_OFF}`);
+}
+
 /** Real expo-sqlite. A browser cannot rename its file, so `archive` moves on to a new one. */
 export function createBrowserDatabaseDriver(storageName) {
   const storageKey = `${storageName}/archiveCount`;
@@ -48,10 +62,7 @@ export function createBrowserDatabaseDriver(storageName) {
       const connection = await openDatabaseAsync(
         `${storageName}-${getArchiveCount()}.db`,
       );
-      // Browser file access is slow, and without shared memory WAL needs an exclusive lock.
-      await connection.execAsync(
-        'PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF',
-      );
+      await configureConnection(connection);
       return connection;
     },
     createTemporaryDatabase,
