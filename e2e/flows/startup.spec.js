@@ -28,22 +28,26 @@ test('keeps the demo logo after a restart', async ({
   ).toEqual(['northline.png']);
 });
 
-test('keeps a committed write after a restart', async ({
-  openApp,
-  evaluateServices,
-}) => {
-  const runQuery = sql =>
-    evaluateServices(
-      async ({ databaseDriver }, statement) =>
-        (await databaseDriver.open()).getAllAsync(statement),
-      sql,
-    );
+// Both queries run before the app renders, so neither joins one of its transactions.
+test('keeps a committed write after a restart', async ({ page, openApp }) => {
   await openApp();
-  await runQuery("INSERT INTO issuedNumber VALUES ('PR-0001')");
+  await openApp({
+    configureServices: async ({ databaseDriver }) => {
+      const connection = await databaseDriver.open();
+      await connection.runAsync("INSERT INTO issuedNumber VALUES ('PR-0001')");
+    },
+  });
 
-  await openApp();
+  await openApp({
+    configureServices: async ({ databaseDriver }) => {
+      const connection = await databaseDriver.open();
+      globalThis.issuedNumberRows = await connection.getAllAsync(
+        'SELECT number FROM issuedNumber',
+      );
+    },
+  });
 
-  expect(await runQuery('SELECT number FROM issuedNumber')).toEqual([
+  expect(await page.evaluate(() => globalThis.issuedNumberRows)).toEqual([
     { number: 'PR-0001' },
   ]);
 });
