@@ -29,6 +29,18 @@ test.each([
   ],
   ['the total with tax', { taxRate: '1', lineItems: [{ unitPrice: 1e14 }] }],
   [
+    'the total with two taxes of 100%',
+    {
+      taxRate: '100',
+      secondTaxRate: '100',
+      lineItems: [{ unitPrice: 33_333_333_333_334 }],
+    },
+  ],
+  [
+    'the total with an option',
+    { lineItems: [{ unitPrice: 1e14 }, { unitPrice: 1, isOptional: true }] },
+  ],
+  [
     'a price with a small quantity',
     { lineItems: [{ quantity: '0.1', unitPrice: 2e14 }] },
   ],

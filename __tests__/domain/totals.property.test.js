@@ -1,5 +1,6 @@
+import Big from 'big.js';
 import fc from 'fast-check';
-import { calculateTotals } from '../../src/domain/totals';
+import { calculateLineNet, calculateTotals } from '../../src/domain/totals';
 import {
   lineItemArbitrary,
   percentArbitrary,
@@ -43,6 +44,27 @@ test('equals an independent BigInt calculation when no pricing extension is used
       );
     },
   );
+
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('a line’s net equals a big.js calculation for quantities of up to 15 digits', () => {
+  const lineArbitrary = fc.record({
+    quantity: fc
+      .bigInt({ min: 1n, max: BigInt(1e15) })
+      .map(scaled => Big(`${scaled}e-4`).toFixed()),
+    unitPrice: fc.integer({ min: 0, max: 1000 }),
+    discountPct: percentArbitrary,
+  });
+
+  const property = fc.property(lineArbitrary, line => {
+    const expectedNet = Big(line.quantity)
+      .times(line.unitPrice)
+      .times(Big(100).minus(line.discountPct))
+      .div(100)
+      .round(0, Big.roundHalfUp);
+    expect(calculateLineNet(line)).toBe(expectedNet.toNumber());
+  });
 
   fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -30,12 +30,10 @@ function findSenderIssues({ profileId }) {
   return profileId ? [] : [{ field: 'profileId', code: 'required' }];
 }
 
-function findItemIssues(proposal) {
+function findItemIssues(proposal, totals) {
   if (proposal.lineItems.length === 0)
     return [{ field: 'lineItems', code: 'required' }];
-  if (!proposal.overallDiscountAmount) return [];
 
-  const totals = calculateTotals(proposal);
   const isDiscountTooLarge =
     !isRecurringOnly(totals) &&
     proposal.overallDiscountAmount > totals.subtotal;
@@ -55,9 +53,9 @@ function findInstallmentError(installments) {
   return isSumValid ? null : { code: 'invalidPercentSum' };
 }
 
-function findInstallmentIssues(proposal) {
+function findInstallmentIssues(proposal, totals) {
   const error = findInstallmentError(proposal.installments);
-  if (!error || isRecurringOnly(calculateTotals(proposal))) return [];
+  if (!error || isRecurringOnly(totals)) return [];
   return [{ field: 'installments', ...error }];
 }
 
@@ -67,20 +65,16 @@ const ISSUE_FINDERS = {
     findSchemaIssues(clientStepSchema, proposal),
   [WIZARD_STEPS.SCOPE]: proposal => findSchemaIssues(scopeStepSchema, proposal),
   [WIZARD_STEPS.ITEMS]: findItemIssues,
-  [WIZARD_STEPS.TERMS]: proposal => [
-    ...findInstallmentIssues(proposal),
+  [WIZARD_STEPS.TERMS]: (proposal, totals) => [
+    ...findInstallmentIssues(proposal, totals),
     ...findSchemaIssues(termsStepSchema, proposal),
   ],
 };
 
-export function findStepIssues(proposal, step) {
-  return ISSUE_FINDERS[step](proposal).map(issue => ({ step, ...issue }));
-}
-
 /** Returns the issues of every step, in step order. */
-export function findExportIssues(proposal) {
+export function findExportIssues(proposal, totals = calculateTotals(proposal)) {
   return Object.values(WIZARD_STEPS).flatMap(step =>
-    findStepIssues(proposal, step),
+    ISSUE_FINDERS[step](proposal, totals).map(issue => ({ step, ...issue })),
   );
 }
 

@@ -1,13 +1,22 @@
 import Big from 'big.js';
-import { allocateAmount, roundToMinorUnits } from './money';
+import {
+  allocateAmount,
+  calculatePercentage,
+  roundToMinorUnits,
+} from './money';
 import { groupBy, sumBy } from './objects';
 
-/** Returns the line's two tax rates as canonical decimal strings. A rate's six digits survive Number. */
+/** '20.0' becomes '20'. A rate's six digits survive Number. */
+function normalizeRate(rate) {
+  return String(Number(rate));
+}
+
+/** Returns the line's two tax rates as canonical decimal strings. */
 export function getLineTaxRates(lineItem, proposal) {
   return [
-    lineItem.taxRate ?? proposal.taxRate,
-    lineItem.secondTaxRate ?? proposal.secondTaxRate ?? '0',
-  ].map(rate => String(Number(rate)));
+    normalizeRate(lineItem.taxRate ?? proposal.taxRate),
+    normalizeRate(lineItem.secondTaxRate ?? proposal.secondTaxRate ?? '0'),
+  ];
 }
 
 function groupLinesByRates(pricedLines, proposal) {
@@ -25,12 +34,14 @@ function groupLinesByRates(pricedLines, proposal) {
     );
 }
 
+function calculateExactTax(base, rate, rates, pricesIncludeTax) {
+  if (!pricesIncludeTax) return calculatePercentage(base, rate);
+  return Big(base).times(rate).div(Big(100).plus(rates[0]).plus(rates[1]));
+}
+
 function calculateGroupTaxes(base, rates, pricesIncludeTax) {
-  const divisor = pricesIncludeTax
-    ? Big(100).plus(rates[0]).plus(rates[1])
-    : 100;
   const taxAmounts = rates.map(rate =>
-    roundToMinorUnits(Big(base).times(rate).div(divisor)),
+    roundToMinorUnits(calculateExactTax(base, rate, rates, pricesIncludeTax)),
   );
   const taxableAmount = pricesIncludeTax
     ? base - taxAmounts[0] - taxAmounts[1]

@@ -1,6 +1,6 @@
 import { createFormatter } from '../../../src/domain/formatter';
 import { CONTENT_DEFAULTS } from '../../../src/domain/proposal';
-import { findStepIssues } from '../../../src/domain/proposalIssues';
+import { findExportIssues } from '../../../src/domain/proposalIssues';
 import {
   calculateRemainingPercent,
   toInstallmentFormValues,
@@ -65,7 +65,9 @@ test.each([
     [{ label: 'x'.repeat(201), percent: '100' }],
   ],
 ])('a row with %s blocks export as %s', (_description, code, installments) => {
-  expect(
-    findStepIssues({ ...CONTENT_DEFAULTS, installments }, 5),
-  ).toMatchObject([{ field: 'installments', code }]);
+  const issues = findExportIssues({ ...CONTENT_DEFAULTS, installments });
+
+  expect(issues.filter(({ step }) => step === 5)).toMatchObject([
+    { field: 'installments', code },
+  ]);
 });

@@ -13,26 +13,17 @@ export function listLineItems(transaction, proposalId) {
 
 /** Makes `lineItems` the proposal's lines, writing only rows that differ. Returns whether any did. */
 export async function replaceLineItems(transaction, proposalId, lineItems) {
-  const toRecord = (lineItem, position) => ({
-    ...lineItem,
-    proposalId,
-    position,
-  });
-  const storedRecords = (await listLineItems(transaction, proposalId)).map(
-    toRecord,
-  );
-  const storedRecordsById = new Map(
-    storedRecords.map(record => [record.id, record]),
-  );
-
-  const changedRecords = lineItems.map(toRecord).filter(record => {
-    const storedRecord = storedRecordsById.get(record.id);
-    return !storedRecord || lineItemTable.hasChanges(storedRecord, record);
+  const storedLineItems = await listLineItems(transaction, proposalId);
+  const changedRecords = lineItems.flatMap((lineItem, position) => {
+    const storedLineItem = storedLineItems[position];
+    const isStored =
+      storedLineItem && !lineItemTable.hasChanges(storedLineItem, lineItem);
+    return isStored ? [] : [{ ...lineItem, proposalId, position }];
   });
   const remainingIds = new Set(lineItems.map(({ id }) => id));
-  const removedIds = [...storedRecordsById.keys()].filter(
-    id => !remainingIds.has(id),
-  );
+  const removedIds = storedLineItems
+    .map(({ id }) => id)
+    .filter(id => !remainingIds.has(id));
 
   await lineItemTable.deleteRecords(transaction, removedIds);
   await lineItemTable.upsertRecords(transaction, changedRecords);

@@ -1,17 +1,14 @@
 import { AppError, ERROR_CODES } from '../../domain/errors';
 import { MAX_AMOUNT } from '../../domain/limits';
 import { pickFields } from '../../domain/objects';
+import { exceedsAmountLimit } from '../../domain/pricingLimits';
 import {
   CONTENT_FIELDS,
   PRICING_FIELDS,
   SUMMARY_FIELDS,
 } from '../../domain/proposal';
 import { DRAFT_STATUS_FIELDS, STATUS } from '../../domain/status';
-import {
-  calculateTotals,
-  exceedsAmountLimit,
-  toStoredTotals,
-} from '../../domain/totals';
+import { calculateTotals, toStoredTotals } from '../../domain/totals';
 import { profileTable, proposalTable } from '../tables';
 import { listSelectedLineItemIds } from './decisionRepository';
 import { listLineItems, replaceLineItems } from './lineItemRepository';

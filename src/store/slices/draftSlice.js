@@ -4,7 +4,7 @@ import {
   PRICING_FIELDS,
   WIZARD_STEPS,
 } from '../../domain/proposal';
-import { findStepIssues } from '../../domain/proposalIssues';
+import { findExportIssues } from '../../domain/proposalIssues';
 import { STATUS } from '../../domain/status';
 import { calculateTotals } from '../../domain/totals';
 import { createThunk } from '../createThunk';
@@ -137,16 +137,8 @@ export const selectDraftTotals = createSelector([selectDraftPricing], pricing =>
   calculateTotals(pricing),
 );
 
-// Memoized on the pricing alone, so typing text never reads the line items.
-const selectItemIssues = createSelector([selectDraftPricing], pricing =>
-  findStepIssues(pricing, WIZARD_STEPS.ITEMS),
-);
-
 /** The first issue in step order, or null when the draft can be exported. */
 export const selectFirstDraftIssue = createSelector(
-  [selectDraft, selectItemIssues],
-  (proposal, itemIssues) =>
-    Object.values(WIZARD_STEPS).flatMap(step =>
-      step === WIZARD_STEPS.ITEMS ? itemIssues : findStepIssues(proposal, step),
-    )[0] ?? null,
+  [selectDraft, selectDraftTotals],
+  (proposal, totals) => findExportIssues(proposal, totals)[0] ?? null,
 );
