@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { cleanupAsync, configure } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { listAccessibilityViolations } from './accessibilityAudit';
 
@@ -38,6 +39,9 @@ jest.mock('react-native-toast-message', () => {
   toastModule.default.show = options => show({ ...options, autoHide: false });
   return toastModule;
 });
+
+// React Native's mock of TextInput omits this method.
+TextInput.prototype.setSelection = jest.fn();
 
 setUpTests();
 

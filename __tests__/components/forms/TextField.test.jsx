@@ -1,5 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import TextField from '../../../src/components/forms/TextField';
 import { createRequiredTextSchema } from '../../../src/domain/schemas/textSchemas';
@@ -52,3 +52,26 @@ test.each([
     expect(KeyboardController.setFocusTo.mock.calls).toEqual(expectedCalls);
   },
 );
+
+describe('a field that is focused without a `focus` call', () => {
+  function focusField(fieldProps) {
+    renderForm(<TextField name="quantity" label="Quantity" {...fieldProps} />, {
+      defaultValues: { quantity: '12' },
+    });
+    fireEvent(screen.getByLabelText('Quantity'), 'focus');
+  }
+
+  test('selects its text on iOS, which ignores `selectTextOnFocus` there', () => {
+    focusField({ selectTextOnFocus: true });
+
+    expect(TextInput.prototype.setSelection.mock.calls).toEqual(
+      Platform.select({ ios: [[0, 2]], android: [] }),
+    );
+  });
+
+  test('keeps its cursor without `selectTextOnFocus`', () => {
+    focusField();
+
+    expect(TextInput.prototype.setSelection).not.toHaveBeenCalled();
+  });
+});

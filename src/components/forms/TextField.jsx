@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { SIZES } from '../../theme/metrics';
 import AppText from '../text/AppText';
@@ -79,6 +79,10 @@ export default function TextField({
   }
 
   function handleFocus() {
+    // iOS applies `selectTextOnFocus` only in `focus()`, which Return and `autoFocus` bypass.
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+      inputRef.current.setSelection(0, text.length);
+    }
     setIsFocused(true);
     onFocus?.();
   }
@@ -99,6 +103,8 @@ export default function TextField({
       errorMessage={errorMessage}
     >
       <View
+        // Android would apply `selectTextOnFocus` again, during typing, when content above moves the input.
+        collapsable={false}
         style={[
           inputStyles.box,
           isFocused && inputStyles.focused,
