@@ -56,6 +56,18 @@ test.each(['file:///mock/cache', 'content://provider/document'])(
   },
 );
 
+test('reads a provider document that is served as a pipe', async () => {
+  const uri = writeFile('content://provider/document', 'pipe.zip', [1, 2, 3]);
+  jest
+    .spyOn(File.prototype, 'copy')
+    .mockImplementationOnce(async destination => destination.create());
+  const file = await fileStorage.openFile(uri);
+
+  const bytes = await file.read(0, 3);
+
+  expect([...bytes]).toEqual([1, 2, 3]);
+});
+
 test('reports the size of a provider document without copying it', async () => {
   const uri = writeFile('content://provider/document', 'size.zip', [1, 2, 3]);
 

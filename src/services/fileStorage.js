@@ -24,6 +24,8 @@ async function openSeekableHandle(file) {
   // An Android document provider may serve a pipe, which cannot seek.
   const localCopy = allocateExportFile('import');
   await file.copy(localCopy);
+  // `copy` reads a pipe's size as 0 and succeeds without copying. Only `bytes` reads to the end.
+  if (localCopy.size === 0) await localCopy.write(await file.bytes());
   return localCopy.open(FileMode.ReadOnly);
 }
 
