@@ -3,7 +3,7 @@ import { filePicker } from '../../src/services/filePicker';
 
 const pickFileAsync = jest.spyOn(File, 'pickFileAsync');
 
-test('returns the URI and decoded name of a file of any type', async () => {
+test('returns the URI of a file of any type', async () => {
   pickFileAsync.mockResolvedValue({
     canceled: false,
     result: new File('file:///inbox/my%20backup'),
@@ -12,10 +12,7 @@ test('returns the URI and decoded name of a file of any type', async () => {
   const pickedFile = await filePicker.pickFile();
 
   expect(pickFileAsync).toHaveBeenCalledWith();
-  expect(pickedFile).toEqual({
-    uri: 'file:///inbox/my%20backup',
-    name: 'my backup',
-  });
+  expect(pickedFile).toEqual({ uri: 'file:///inbox/my%20backup' });
 });
 
 test('returns null when the pick is cancelled', async () => {

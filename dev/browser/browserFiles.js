@@ -63,7 +63,7 @@ export const browserFilePicker = {
       input.oncancel = () => resolve(null);
       input.onchange = () => {
         const [file] = input.files;
-        resolve({ uri: addFile(file.name, [file]), name: file.name });
+        resolve({ uri: addFile(file.name, [file]) });
       };
       input.click();
     });

@@ -4,6 +4,6 @@ export const filePicker = {
   async pickFile() {
     // No type filter: a backup that was renamed must still be selectable.
     const { canceled, result } = await File.pickFileAsync();
-    return canceled ? null : { uri: result.uri, name: result.name };
+    return canceled ? null : { uri: result.uri };
   },
 };
