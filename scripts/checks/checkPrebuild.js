@@ -4,16 +4,19 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { AndroidConfig } = require('expo/config-plugins');
+const { packages } = require('../../package-lock.json');
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
 const EXPECTED_REQUESTED_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
   'INTERNET',
   'READ_EXTERNAL_STORAGE',
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
 ];
 const EXPECTED_BLOCKED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
   'CAMERA',
   'DOWNLOAD_WITHOUT_NOTIFICATION',
   'RECORD_AUDIO',
@@ -48,29 +51,53 @@ function generateNativeProjects(outputDirectory) {
   });
 }
 
+async function readManifest(manifestPath) {
+  const { manifest } =
+    await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
+  return manifest;
+}
+
+/** Gradle merges these into the app's manifest. */
+function readPackageManifests() {
+  return Promise.all(
+    Object.keys(packages)
+      .map(packagePath =>
+        path.join(
+          ROOT_DIRECTORY,
+          packagePath,
+          'android/src/main/AndroidManifest.xml',
+        ),
+      )
+      .filter(manifestPath => fs.existsSync(manifestPath))
+      .map(readManifest),
+  );
+}
+
+function listPermissions(manifests, { isBlocked }) {
+  const names = manifests
+    .flatMap(manifest => manifest['uses-permission'] ?? [])
+    .map(element => element.$)
+    .filter(attributes => (attributes['tools:node'] === 'remove') === isBlocked)
+    .map(attributes => attributes['android:name'].split('.').at(-1));
+  return [...new Set(names)].sort();
+}
+
 async function checkAndroidProject(outputDirectory) {
-  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+  const appManifest = await readManifest(
     path.join(outputDirectory, 'android/app/src/main/AndroidManifest.xml'),
   );
-  const listPermissions = ({ isBlocked }) =>
-    manifest['uses-permission']
-      .filter(
-        ({ $: attributes }) =>
-          (attributes['tools:node'] === 'remove') === isBlocked,
-      )
-      .map(({ $: attributes }) => attributes['android:name'].split('.').at(-1))
-      .sort();
+  const manifests = [appManifest, ...(await readPackageManifests())];
+  const blockedPermissions = listPermissions([appManifest], {
+    isBlocked: true,
+  });
+  const requestedPermissions = listPermissions(manifests, {
+    isBlocked: false,
+  }).filter(name => !blockedPermissions.includes(name));
 
-  assert.deepEqual(
-    listPermissions({ isBlocked: false }),
-    EXPECTED_REQUESTED_PERMISSIONS,
-  );
-  assert.deepEqual(
-    listPermissions({ isBlocked: true }),
-    EXPECTED_BLOCKED_PERMISSIONS,
-  );
+  assert.deepEqual(requestedPermissions, EXPECTED_REQUESTED_PERMISSIONS);
+  assert.deepEqual(blockedPermissions, EXPECTED_BLOCKED_PERMISSIONS);
 
-  const [{ $: application }] = manifest.application;
+  const [{ $: application }] = appManifest.application;
   assert.equal(application['android:allowBackup'], 'false');
   assert.equal(application['android:enableOnBackInvokedCallback'], 'false');
   console.log('android: permissions and backup setting are as expected');
