@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { updateProposal } from '../../src/store/slices/proposalsSlice';
 import { exportCsvFile } from '../../src/store/thunks/backupThunks';
 import { restoreBytes, VERSION_1_BACKUP } from '../support/backupFixtures';
 import {
@@ -161,9 +162,31 @@ test.each(['O\'Neil, "Sons" & Co; Ltd', 'Line 1\nLine 2', 'شركة النور �
 
 test('writes one header for several batches of proposals', async () => {
   const testStore = await createPremiumTestStore();
-  for (let index = 0; index < 120; index += 1) await testStore.addProposal();
+  for (let index = 0; index < 260; index += 1) await testStore.addProposal();
 
   const { rows } = await exportTable(testStore, 'proposals');
 
-  expect(rows).toHaveLength(120);
+  expect(rows).toHaveLength(260);
+});
+
+test('writes the header when no proposal has a line', async () => {
+  const { bytes } = await exportProposal({ lineItems: [] }, 'lineItems');
+
+  expect(new TextDecoder().decode(bytes)).toMatch(/^Number,.*,In total\r\n$/);
+});
+
+test('writes reordered lines in their new order', async () => {
+  const testStore = await createTestStore();
+  const design = createLineItem({ description: 'Design' });
+  const build = createLineItem({ description: 'Build' });
+  const { id: proposalId } = await testStore.addProposal({
+    lineItems: [design, build],
+  });
+  await testStore.runThunk(
+    updateProposal({ proposalId, changes: { lineItems: [build, design] } }),
+  );
+
+  const { rows } = await exportTable(testStore, 'lineItems');
+
+  expect(rows.map(row => row.Description)).toEqual(['Build', 'Design']);
 });

@@ -60,6 +60,15 @@ test.each([
   ),
 );
 
+test.each(['-1', '250', '9007199254740993'])(
+  'refuses an invalid value in the row with rowid=%s',
+  rowId =>
+    expectRefusal(
+      `UPDATE companyProfile SET rowid = ${rowId}, logoUri = '../x.png' WHERE isDefault`,
+      'table=companyProfile, column=logoUri',
+    ),
+);
+
 test.each([
   ['foreignKeys', 'DELETE FROM companyProfile'],
   ['oneSettingsRow', 'DELETE FROM settings'],

@@ -1,37 +1,16 @@
 import { issuedNumberTable } from '../database/tables';
 
-const ROWS_PER_BATCH = 100;
+const MAX_ROWS_PER_BATCH = 250;
 
-async function listTableBatches(connection, table) {
-  // issuedNumber is a WITHOUT ROWID table.
-  const key = table === issuedNumberTable ? 'number' : 'rowid';
-  const keyRanges = await connection.getAllAsync(
-    `SELECT min(rowKey) AS firstKey, max(rowKey) AS lastKey
-     FROM (SELECT ${key} AS rowKey, row_number() OVER (ORDER BY ${key}) AS rowNumber FROM ${table.name})
-     GROUP BY rowNumber / ${ROWS_PER_BATCH} ORDER BY firstKey`,
+/** Returns SQL conditions that each select one batch of the rows of `table`, in stored order. */
+export async function listBatchConditions(connection, table) {
+  // A WITHOUT ROWID table, whose rows are small enough for one batch.
+  if (table === issuedNumberTable) return ['TRUE'];
+
+  // SQLite formats the bounds, since a rowid can exceed Number.MAX_SAFE_INTEGER.
+  const rows = await connection.getAllAsync(
+    `SELECT format('rowid BETWEEN %d AND %d', min(rowid), max(rowid)) AS condition
+     FROM ${table.name} GROUP BY rowid / ${MAX_ROWS_PER_BATCH} ORDER BY min(rowid)`,
   );
-  return keyRanges.map(({ firstKey, lastKey }) => ({
-    table,
-    clause: `WHERE ${key} BETWEEN ? AND ? ORDER BY ${key}`,
-    parameters: [firstKey, lastKey],
-  }));
-}
-
-/**
- * Calls `processBatch({ table, clause, parameters })` for each batch of rows of
- * `tables`, in stored order. `clause` and `parameters` select the batch.
- */
-export async function forEachRowBatch(
-  connection,
-  { tables, reportProgress },
-  processBatch,
-) {
-  const batches = [];
-  for (const table of tables) {
-    batches.push(...(await listTableBatches(connection, table)));
-  }
-  for (const [index, batch] of batches.entries()) {
-    await processBatch(batch);
-    await reportProgress((index + 1) / batches.length);
-  }
+  return rows.map(({ condition }) => condition);
 }

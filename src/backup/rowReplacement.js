@@ -2,29 +2,14 @@ import {
   getSettings,
   updateSettings,
 } from '../database/repositories/settingsRepository';
-import {
-  decisionTable,
-  lineItemTable,
-  profileTable,
-  proposalTable,
-  revisionTable,
-  savedClientTable,
-  savedLineItemTable,
-  templateTable,
-} from '../database/tables';
+import * as tablesByName from '../database/tables';
 import { getSettingsAfterBackup } from '../domain/backupReminder';
 import { AppError, ERROR_CODES } from '../domain/errors';
 
-const REPLACED_TABLES = [
-  profileTable,
-  proposalTable,
-  lineItemTable,
-  revisionTable,
-  decisionTable,
-  savedClientTable,
-  savedLineItemTable,
-  templateTable,
-];
+const MERGED_TABLE_NAMES = ['issuedNumber', 'settings'];
+const REPLACED_TABLES = Object.values(tablesByName).filter(
+  ({ name }) => !MERGED_TABLE_NAMES.includes(name),
+);
 
 async function replaceSettings(
   transaction,

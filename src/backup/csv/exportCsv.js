@@ -1,8 +1,10 @@
 import Papa from 'papaparse';
+import { proposalTable } from '../../database/tables';
 import { getTranslator } from '../../i18n';
 import { writeExportFile } from '../exportFile';
+import { listBatchConditions } from '../rowBatches';
 import { CSV_TABLES } from './csvTables';
-import { forEachProposalBatch } from './proposalBatches';
+import { listProposals } from './proposalQuery';
 
 const LINE_ENDING = '\r\n';
 
@@ -28,33 +30,31 @@ function createCachedTranslator(language) {
 
 /** Writes the table `tableName` of CSV_TABLES, worded in `language`, and returns the file's URI. */
 export function exportCsv({ tableName, language }, services, reportProgress) {
-  const { baseName, buildRows } = CSV_TABLES[tableName];
+  const { baseName, columns, listRows } = CSV_TABLES[tableName];
   const t = createCachedTranslator(language);
-  const encoder = new TextEncoder();
+  const headers = Object.keys(columns).map(key =>
+    t(`backup.csv.columns.${key}`),
+  );
+  const cellGetters = Object.values(columns);
+  const listCells = row => cellGetters.map(getCell => getCell(row, t));
 
-  async function writeTable(file) {
-    const writeText = text => file.write(encoder.encode(text));
-    let hasHeader = false;
+  async function writeTable(transaction, file) {
+    const writeText = text => file.write(new TextEncoder().encode(text));
+    // Without the byte-order mark Excel reads the file in a legacy encoding.
+    await writeText(Papa.BYTE_ORDER_MARK + formatRows([headers]));
 
-    async function writeProposals(proposals) {
-      const rows = proposals.flatMap(proposal => buildRows(proposal, t));
-      if (rows.length === 0) return;
-      if (!hasHeader) {
-        const headers = Object.keys(rows[0]).map(column =>
-          t(`backup.csv.columns.${column}`),
-        );
-        await writeText(formatRows([headers]));
-        hasHeader = true;
-      }
-      await writeText(formatRows(rows.map(Object.values)));
+    const conditions = await listBatchConditions(transaction, proposalTable);
+    for (const [index, condition] of conditions.entries()) {
+      const proposals = await listProposals(transaction, condition);
+      const rows = proposals.flatMap(listRows);
+      if (rows.length > 0) await writeText(formatRows(rows.map(listCells)));
+      await reportProgress((index + 1) / conditions.length);
     }
-
-    // Without it Excel reads the file in a legacy encoding.
-    await writeText(Papa.BYTE_ORDER_MARK);
-    await services.database.runTransaction(transaction =>
-      forEachProposalBatch(transaction, reportProgress, writeProposals),
-    );
   }
 
-  return writeExportFile({ baseName, extension: 'csv' }, services, writeTable);
+  return writeExportFile({ baseName, extension: 'csv' }, services, file =>
+    services.database.runTransaction(transaction =>
+      writeTable(transaction, file),
+    ),
+  );
 }

@@ -1,7 +1,7 @@
 import * as tablesByName from '../../database/tables';
 import { AppError, ERROR_CODES } from '../../domain/errors';
 import { MAX_AMOUNT } from '../../domain/limits';
-import { forEachRowBatch } from '../rowBatches';
+import { listBatchConditions } from '../rowBatches';
 import { listRuleSets } from './recordRules';
 
 /** What the app assumes across rows. Each query returns a row only if that is violated. */
@@ -46,15 +46,13 @@ async function assertInvariants(connection) {
  * Each column of the batch arrives as one JSON array, which costs less than a
  * value at a time, and a value that repeats in it is decoded and checked once.
  */
-async function assertValidColumns(
+async function assertValidBatch(
   connection,
-  { table, clause, parameters },
-  { condition, rulesByColumn },
+  { table, condition, rulesByColumn },
 ) {
   const valuesJsonByColumn = await connection.getFirstAsync(
     `SELECT ${table.columnNames.map(column => `json_group_array(${column}) AS ${column}`)}
-     FROM (SELECT * FROM ${table.name} ${clause}) WHERE ${condition}`,
-    parameters,
+     FROM ${table.name} WHERE ${condition}`,
   );
   for (const column of table.columnNames) {
     const distinctValues = [...new Set(JSON.parse(valuesJsonByColumn[column]))];
@@ -68,17 +66,29 @@ async function assertValidColumns(
   }
 }
 
+async function listBatches(connection) {
+  const batches = [];
+  for (const table of Object.values(tablesByName)) {
+    for (const batchCondition of await listBatchConditions(connection, table)) {
+      for (const { condition, rulesByColumn } of listRuleSets(table.name)) {
+        batches.push({
+          table,
+          condition: `${batchCondition} AND ${condition}`,
+          rulesByColumn,
+        });
+      }
+    }
+  }
+  return batches;
+}
+
 /** Rejects unless every row is one that the app could have written. */
 export async function validateDatabase(connection, reportProgress) {
   await assertIntegrity(connection);
   await assertInvariants(connection);
-  await forEachRowBatch(
-    connection,
-    { tables: Object.values(tablesByName), reportProgress },
-    async batch => {
-      for (const ruleSet of listRuleSets(batch.table.name)) {
-        await assertValidColumns(connection, batch, ruleSet);
-      }
-    },
-  );
+  const batches = await listBatches(connection);
+  for (const [index, batch] of batches.entries()) {
+    await assertValidBatch(connection, batch);
+    await reportProgress((index + 1) / batches.length);
+  }
 }
