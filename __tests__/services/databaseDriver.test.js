@@ -85,9 +85,9 @@ test('archives the database file with its -wal and -shm files', async () => {
   await driver.archive('unreadable');
 
   expect(listNames(dataDirectory)).toEqual(['unreadable']);
-  expect(listNames(new Directory(dataDirectory, 'unreadable'))).toEqual(
-    fileNames,
-  );
+  expect(
+    listNames(new Directory(dataDirectory, 'unreadable/database')),
+  ).toEqual(fileNames);
 });
 
 test('archives nothing when the database was never created', async () => {

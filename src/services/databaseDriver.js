@@ -1,14 +1,18 @@
 import { Directory, FileMode } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { attachDatabase, copyDatabase } from './databaseFiles';
-import { allocateExportFile, deleteIfExists } from './directories';
+import {
+  allocateExportFile,
+  deleteIfExists,
+  ensureDirectory,
+} from './directories';
 
 const DATABASE_FILE_NAME = 'offerleaf.db';
 
 function openDatabase(directory) {
   return openDatabaseAsync(
     DATABASE_FILE_NAME,
-    // A cached connection would still refer to the file that `archive` renamed.
+    // A cached connection would still refer to the file that `archive` moved.
     { useNewConnection: true },
     directory.uri,
   );
@@ -59,9 +63,14 @@ export function createDatabaseDriver(dataDirectory) {
     open: async () => openDatabase(getDatabaseDirectory()),
     createTemporaryDatabase,
     async archive(archiveName) {
-      // Renaming the directory moves the file with its -wal and -shm atomically.
       const databaseDirectory = getDatabaseDirectory();
-      if (databaseDirectory.exists) databaseDirectory.rename(archiveName);
+      if (!databaseDirectory.exists) return;
+
+      // This moves the file with its -wal and -shm atomically. On Android 7,
+      // `rename` would create an empty directory and leave the files in place.
+      await databaseDirectory.move(
+        ensureDirectory(new Directory(dataDirectory, archiveName)),
+      );
     },
   };
 }
