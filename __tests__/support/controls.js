@@ -4,6 +4,7 @@ import {
   screen,
   userEvent,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -31,17 +32,30 @@ export async function fillFields(textsByLabel) {
     await fillField(label, text);
 }
 
-/** Chooses an option in the open PickerSheet: on its wheel on iOS, and in its list on Android. */
+/** Returns the labels that the open PickerSheet renders: on its wheel on iOS, and in its list on Android. */
+export function listPickerLabels(sheetTitle) {
+  const picker = screen.getByLabelText(sheetTitle);
+  return Platform.OS === 'ios'
+    ? picker.props.items.map(item => item.label)
+    : within(picker)
+        .getAllByRole('radio')
+        .map(row => row.props.accessibilityLabel);
+}
+
+/** Chooses an option in the open PickerSheet. With a search field, that is the first match for `optionLabel`. */
 export async function selectPickerOption(sheetTitle, optionLabel) {
+  const hasSearch = screen.queryByLabelText('Search') !== null;
+  if (hasSearch) await fillField('Search', optionLabel);
+  const labels = listPickerLabels(sheetTitle);
+  const label = hasSearch ? labels[0] : optionLabel;
+
   if (Platform.OS !== 'ios') {
-    await userEvent.press(screen.getByRole('radio', { name: optionLabel }));
+    await userEvent.press(screen.getByRole('radio', { name: label }));
     return;
   }
-  const wheel = screen.getByLabelText(sheetTitle);
-  const newIndex = wheel.props.items.findIndex(
-    ({ label }) => label === optionLabel,
-  );
-  fireEvent(wheel, 'change', { nativeEvent: { newIndex } });
+  fireEvent(screen.getByLabelText(sheetTitle), 'change', {
+    nativeEvent: { newIndex: labels.indexOf(label) },
+  });
   await pressButton('Done');
 }
 

@@ -1,4 +1,4 @@
-import { getButton } from '../support/controls';
+import { getButton, tapButton } from '../support/controls';
 import { chooseLogo } from '../support/filePickers';
 import { expect, test } from '../support/fixtures';
 
@@ -18,6 +18,14 @@ test('existing profiles', async ({ page, openApp, captureScreen, t }) => {
   await getButton(page, /^Northline Studio/).tap();
   await expect(getButton(page, t('profiles.logo.replace'))).toBeVisible();
   await captureScreen('profile-edit');
+
+  await getButton(page, new RegExp(`^${t('profiles.tax.currency')},`)).tap();
+  await expect(page.getByRole('radio', { name: /^AED/ })).toBeVisible();
+  await captureScreen('profile-currency');
+  await page.getByRole('searchbox').fill('dollar');
+  await expect(page.getByRole('radio', { name: /^CAD/ })).toBeVisible();
+  await captureScreen('profile-currency-search');
+  await tapButton(page, t('common.close'));
 
   await getButton(page, t('common.moreOptions')).tap();
   await scrollToTop(page.getByText(t('profiles.form.defaults')));

@@ -12,23 +12,18 @@ const NON_CIRCULATING_CODES =
 const WITHDRAWN_CODES = ['ANG', 'BGN', 'CUC'];
 
 // Introduced since that edition.
-const CARIBBEAN_GUILDER = {
-  code: 'XCG',
-  currency: 'Caribbean Guilder',
-  digits: 2,
-};
+const CARIBBEAN_GUILDER = { code: 'XCG', digits: 2 };
 
-/** Every circulating ISO 4217 currency as `{ code, name, fractionDigits }`, ordered by code. */
+/**
+ * Every circulating ISO 4217 currency as `{ code, fractionDigits }`, ordered by code.
+ * After changing the list, run scripts/generateCurrencyNames.js.
+ */
 export const CURRENCIES = [...isoCurrencies, CARIBBEAN_GUILDER]
   .filter(
     ({ code }) =>
       !NON_CIRCULATING_CODES.includes(code) && !WITHDRAWN_CODES.includes(code),
   )
-  .map(({ code, currency, digits }) => ({
-    code,
-    name: currency,
-    fractionDigits: digits,
-  }))
+  .map(({ code, digits }) => ({ code, fractionDigits: digits }))
   .sort((first, second) => (first.code < second.code ? -1 : 1));
 
 const currenciesByCode = new Map(

@@ -1,40 +1,67 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import CurrencyField from '../../../src/components/forms/CurrencyField';
+import LocaleProvider from '../../../src/components/text/LocaleProvider';
 import { ServicesContext } from '../../../src/contexts/ServicesContext';
-import { pressButton, selectPickerOption } from '../../support/controls';
+import {
+  fillField,
+  listPickerLabels,
+  pressButton,
+  selectPickerOption,
+} from '../../support/controls';
 import { renderForm } from '../../support/renderForm';
 
 const services = { getDeviceLocale: () => ({ currencyCode: 'CHF' }) };
 
-async function openPicker() {
+async function openPicker(language = 'en') {
   renderForm(
     <ServicesContext value={services}>
-      <CurrencyField name="currency" label="Currency" />
+      <LocaleProvider language={language}>
+        <CurrencyField name="currency" label="Currency" />
+      </LocaleProvider>
     </ServicesContext>,
     { defaultValues: { currency: 'EUR' } },
   );
-  await pressButton('Currency, EUR · Euro');
-}
-
-function getFirstOptionLabel() {
-  return Platform.OS === 'ios'
-    ? screen.getByLabelText('Currency').props.items[0].label
-    : screen.getAllByRole('radio')[0].props.accessibilityLabel;
+  await pressButton(/^Currency, EUR/);
 }
 
 test('lists the currency of the region first', async () => {
   await openPicker();
 
-  expect(getFirstOptionLabel()).toBe('CHF · Swiss Franc');
+  expect(listPickerLabels('Currency')[0]).toBe('CHF · Swiss Franc');
 });
 
 test('shows the selected currency', async () => {
   await openPicker();
 
-  await selectPickerOption('Currency', 'JPY · Yen');
+  await selectPickerOption('Currency', 'JPY · Japanese Yen');
 
   expect(
-    screen.getByRole('button', { name: 'Currency, JPY · Yen' }),
+    screen.getByRole('button', { name: 'Currency, JPY · Japanese Yen' }),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  ['en', 'ves', 'VES · Venezuelan Bolívar'],
+  ['fr', 'franc suisse', 'CHF · franc suisse'],
+  ['de', 'britisches pfund', 'GBP · Britisches Pfund'],
+  ['es', 'dolar estadounidense', 'USD · dólar estadounidense'],
+  ['it', 'giappone', 'JPY · yen giapponese'],
+  ['pt-BR', 'real brasileiro', 'BRL · Real brasileiro'],
+])(
+  'in %s, a search for "%s" finds only %s',
+  async (language, query, expectedLabel) => {
+    await openPicker(language);
+
+    await fillField('Search', query);
+
+    expect(listPickerLabels('Currency')).toEqual([expectedLabel]);
+  },
+);
+
+test('says when no currency matches the search', async () => {
+  await openPicker();
+
+  await fillField('Search', 'bitcoin');
+
+  expect(screen.getByText('No matches')).toBeOnTheScreen();
 });

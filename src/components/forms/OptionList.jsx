@@ -1,21 +1,13 @@
 import { View } from 'react-native';
 import ListGroup from '../layout/ListGroup';
-import ListRow from '../layout/ListRow';
-import RadioIcon from './RadioIcon';
+import OptionRow from './OptionRow';
 
-export default function OptionList({ label, options, value, onSelect }) {
+export default function OptionList({ label, options, ...rowProps }) {
   return (
     <View role="radiogroup" aria-label={label}>
       <ListGroup>
         {options.map(option => (
-          <ListRow
-            key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
-            title={option.label}
-            trailing={option.value === value && <RadioIcon isSelected />}
-            onPress={() => onSelect(option.value)}
-          />
+          <OptionRow key={String(option.value)} option={option} {...rowProps} />
         ))}
       </ListGroup>
     </View>

@@ -7,19 +7,18 @@ import Button from '../buttons/Button';
 export default function OptionWheel({ label, options, value, onSelect }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [wheelValue, setWheelValue] = useState(value);
   // The native wheel takes only strings and numbers, so it is given indexes.
-  const [selectedIndex, setSelectedIndex] = useState(() =>
-    Math.max(
-      options.findIndex(option => option.value === value),
-      0,
-    ),
+  const selectedIndex = Math.max(
+    options.findIndex(option => option.value === wheelValue),
+    0,
   );
   return (
     <>
       <Picker
         accessibilityLabel={label}
         selectedValue={selectedIndex}
-        onValueChange={(_value, index) => setSelectedIndex(index)}
+        onValueChange={(_value, index) => setWheelValue(options[index].value)}
         itemStyle={{ color: colors.onSurface }}
       >
         {options.map((option, index) => (

@@ -1,8 +1,9 @@
 import { Platform } from 'react-native';
 import Sheet from '../layout/Sheet';
 import OptionList from './OptionList';
+import OptionSearch from './OptionSearch';
 import OptionWheel from './OptionWheel';
-import SearchableOptionList from './SearchableOptionList';
+import VirtualizedOptionList from './VirtualizedOptionList';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 15;
 
@@ -25,24 +26,22 @@ export default function PickerSheet({
 
   const sheetProps = { isVisible, title, onClose };
   const optionProps = { label: title, options, value, onSelect: handleSelect };
+  const hasWheel = Platform.OS === 'ios';
 
-  if (Platform.OS === 'ios') {
-    return (
-      <Sheet {...sheetProps}>
-        <OptionWheel {...optionProps} />
-      </Sheet>
-    );
-  }
   if (options.length > MAX_OPTIONS_WITHOUT_SEARCH) {
     return (
-      <Sheet hasList {...sheetProps}>
-        <SearchableOptionList {...optionProps} />
+      <Sheet hasList={!hasWheel} {...sheetProps}>
+        <OptionSearch
+          OptionsView={hasWheel ? OptionWheel : VirtualizedOptionList}
+          {...optionProps}
+        />
       </Sheet>
     );
   }
+  const OptionsView = hasWheel ? OptionWheel : OptionList;
   return (
     <Sheet {...sheetProps}>
-      <OptionList {...optionProps} />
+      <OptionsView {...optionProps} />
     </Sheet>
   );
 }

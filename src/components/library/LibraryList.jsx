@@ -9,8 +9,8 @@ import ErrorState from '../feedback/ErrorState';
 import LoadingState from '../feedback/LoadingState';
 import NoMatchesState from '../feedback/NoMatchesState';
 import SearchField from '../forms/SearchField';
+import CardList from '../layout/CardList';
 import ScrollBody from '../layout/ScrollBody';
-import CardList from './CardList';
 import { useLibrarySearch } from './useLibrarySearch';
 
 const ICONS = { clients: Users, lineItems: List, templates: LayoutTemplate };

@@ -1,5 +1,6 @@
 export { default as backup } from './backup.json';
 export { default as common } from './common.json';
+export { default as currencies } from './currencies.json';
 export { default as detail } from './detail.json';
 export { default as document } from './document.json';
 export { default as errors } from './errors.json';

@@ -1,18 +1,19 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { createTextSearch } from '../../domain/search';
 import NoMatchesState from '../feedback/NoMatchesState';
-import OptionList from './OptionList';
 import SearchField from './SearchField';
 
 const getOptionTexts = option => [option.label];
 
-export default function SearchableOptionList({ options, ...listProps }) {
+/** A search field above `OptionsView`, which receives the matching `options` and the other props. */
+export default function OptionSearch({ OptionsView, options, ...viewProps }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const searchOptions = createTextSearch(options, getOptionTexts);
-  const matchingOptions = searchOptions(query);
+  const matchingOptions = useMemo(
+    () => createTextSearch(options, getOptionTexts)(query),
+    [options, query],
+  );
   return (
     <>
       <SearchField
@@ -23,9 +24,7 @@ export default function SearchableOptionList({ options, ...listProps }) {
       {matchingOptions.length === 0 ? (
         <NoMatchesState />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <OptionList options={matchingOptions} {...listProps} />
-        </ScrollView>
+        <OptionsView options={matchingOptions} {...viewProps} />
       )}
     </>
   );

@@ -1,19 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/metrics';
-import CardSegment from '../layout/CardSegment';
-import Divider from '../layout/Divider';
-import RecyclerList from '../layout/RecyclerList';
-import SectionLabel from '../layout/SectionLabel';
+import CardSegment from './CardSegment';
+import Divider from './Divider';
+import RecyclerList from './RecyclerList';
+import SectionLabel from './SectionLabel';
 
 const getRecordId = record => record.id;
 
 /** A virtualized ListGroup: each row draws its part of the card. */
 export default function CardList({
-  ref,
   title,
   records,
   renderRow,
   bottomPadding,
+  ...listProps
 }) {
   const renderItem = ({ item, index }) => (
     <CardSegment
@@ -28,12 +28,14 @@ export default function CardList({
 
   return (
     <RecyclerList
-      ref={ref}
       data={records}
       renderItem={renderItem}
       keyExtractor={getRecordId}
-      ListHeaderComponent={<SectionLabel title={title} style={styles.title} />}
+      ListHeaderComponent={
+        title && <SectionLabel title={title} style={styles.title} />
+      }
       contentContainerStyle={{ paddingBottom: bottomPadding }}
+      {...listProps}
     />
   );
 }
