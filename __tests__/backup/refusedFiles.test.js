@@ -14,7 +14,12 @@ const { 'manifest.json': MANIFEST, 'offerleaf.db': DATABASE } =
 const TEXT = strToU8('Dear Maya, here is the proposal.');
 
 // Offsets within a central directory header.
-const FIELD_OFFSETS = { flags: 8, compressionMethod: 10, size: 24 };
+const FIELD_OFFSETS = {
+  flags: 8,
+  compressionMethod: 10,
+  compressedSize: 20,
+  size: 24,
+};
 
 /** Returns a compressed backup whose directory declares `value` for a field of the database. */
 function overwriteDirectoryField(fieldName, value) {
@@ -50,6 +55,11 @@ function alterStoredText() {
 test.each([
   ['an empty file', 'BACKUP_EMPTY', () => new Uint8Array()],
   ['a ZIP64 archive', 'BACKUP_UNSUPPORTED_ZIP', markAsZip64],
+  [
+    'a ZIP64 entry',
+    'BACKUP_UNSUPPORTED_ZIP',
+    () => overwriteDirectoryField('compressedSize', 0xffffffff),
+  ],
   ['a text file', 'BACKUP_NOT_ZIP', () => TEXT],
   ['the unzipped database', 'BACKUP_NOT_ZIP', () => DATABASE],
   [
@@ -63,12 +73,17 @@ test.each([
     () => VERSION_1_BACKUP.slice(0, -1),
   ],
   [
-    'a backup without its database',
-    'BACKUP_TRUNCATED',
+    'a zip of only the manifest',
+    'BACKUP_FOREIGN',
     () => zipSync({ 'manifest.json': MANIFEST }),
   ],
   [
-    'a zip without a manifest',
+    'a zip of only the database',
+    'BACKUP_FOREIGN',
+    () => zipSync({ 'offerleaf.db': DATABASE }),
+  ],
+  [
+    'a zip of a letter',
     'BACKUP_FOREIGN',
     () => zipSync({ 'letter.txt': TEXT }),
   ],
@@ -76,6 +91,16 @@ test.each([
     'a zip with another app’s manifest',
     'BACKUP_FOREIGN',
     () => zipSync({ 'manifest.json': strToU8('{"name":"Notes"}') }),
+  ],
+  [
+    'another app’s zip whose manifest is not JSON',
+    'BACKUP_FOREIGN',
+    () => zipSync({ 'manifest.json': strToU8('// Notes\n{}') }),
+  ],
+  [
+    'a manifest of another format',
+    'BACKUP_FOREIGN',
+    () => replaceManifest({ format: 'notes' }),
   ],
   [
     'a zip of a backup',

@@ -32,6 +32,15 @@ function assertWithinFile(file, offset, length) {
   }
 }
 
+function assertNotZip64(fieldValue) {
+  if (fieldValue === ZIP64_MARKER) {
+    throw new AppError(
+      ERROR_CODES.BACKUP_UNSUPPORTED_ZIP,
+      'Cannot read a ZIP64 directory',
+    );
+  }
+}
+
 async function readEndRecord(file) {
   const tailSize = Math.min(file.size, END_RECORD_SIZE + MAX_COMMENT_SIZE);
   const tail = await readFields(file, file.size - tailSize, tailSize);
@@ -56,12 +65,7 @@ async function readEndRecord(file) {
 export async function listZipEntries(file) {
   const { entryCount, directorySize, directoryOffset } =
     await readEndRecord(file);
-  if (directoryOffset === ZIP64_MARKER) {
-    throw new AppError(
-      ERROR_CODES.BACKUP_UNSUPPORTED_ZIP,
-      'Cannot read a ZIP64 directory',
-    );
-  }
+  assertNotZip64(directoryOffset);
   assertWithinFile(file, directoryOffset, directorySize);
   const directory = await readFields(file, directoryOffset, directorySize);
 
@@ -85,6 +89,7 @@ export async function listZipEntries(file) {
     });
     offset += DIRECTORY_HEADER_SIZE + pathSize + extraFieldSize + commentSize;
   }
+  for (const { compressedSize } of entries) assertNotZip64(compressedSize);
   return entries;
 }
 

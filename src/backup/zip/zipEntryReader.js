@@ -3,26 +3,26 @@ import { Inflate } from 'fflate';
 import { AppError, ERROR_CODES } from '../../domain/errors';
 import { findDataOffset } from './zipDirectory';
 
-const COMPRESSION_METHODS = { STORE: 0, DEFLATE: 8 };
+const STORE = {
+  chunkSize: 256 * 1024,
+  createDecoder: onChunk => ({ push: onChunk }),
+};
+const DEFLATE = {
+  // A chunk expands up to 1,032 times before its size can be checked.
+  chunkSize: 16 * 1024,
+  createDecoder: onChunk => new Inflate(onChunk),
+};
+const CODECS_BY_COMPRESSION_METHOD = { 0: STORE, 8: DEFLATE };
 
-// DEFLATE expands a chunk up to 1,032 times before its size can be checked.
-const CHUNK_SIZE = 16 * 1024;
-
-function assertSupported({ path, isEncrypted, compressionMethod }) {
-  const isKnownMethod =
-    Object.values(COMPRESSION_METHODS).includes(compressionMethod);
-  if (isEncrypted || !isKnownMethod) {
+function getCodec({ path, isEncrypted, compressionMethod }) {
+  const codec = CODECS_BY_COMPRESSION_METHOD[compressionMethod];
+  if (isEncrypted || !codec) {
     throw new AppError(
       ERROR_CODES.BACKUP_UNSUPPORTED_ZIP,
       `Cannot read path=${path}: isEncrypted=${isEncrypted}, compressionMethod=${compressionMethod}`,
     );
   }
-}
-
-function createDecoder({ compressionMethod }, onChunk) {
-  return compressionMethod === COMPRESSION_METHODS.DEFLATE
-    ? new Inflate(onChunk)
-    : { push: onChunk };
+  return codec;
 }
 
 /**
@@ -30,16 +30,16 @@ function createDecoder({ compressionMethod }, onChunk) {
  * Rejects unless they match the entry's declared size and CRC-32.
  */
 export async function streamZipEntry(file, entry, writeChunk, reportProgress) {
-  assertSupported(entry);
+  const { chunkSize, createDecoder } = getCodec(entry);
   const { path, size, compressedSize, crc } = entry;
   const dataOffset = await findDataOffset(file, entry);
 
   const pendingChunks = [];
-  const decoder = createDecoder(entry, chunk => pendingChunks.push(chunk));
+  const decoder = createDecoder(chunk => pendingChunks.push(chunk));
   let actualSize = 0;
   let actualCrc = 0;
-  for (let start = 0; start < compressedSize; start += CHUNK_SIZE) {
-    const end = Math.min(start + CHUNK_SIZE, compressedSize);
+  for (let start = 0; start < compressedSize; start += chunkSize) {
+    const end = Math.min(start + chunkSize, compressedSize);
     const compressedChunk = await file.read(dataOffset + start, end - start);
     decoder.push(compressedChunk, end === compressedSize);
     for (const chunk of pendingChunks.splice(0)) {
