@@ -14,11 +14,11 @@ import { createTestStore } from '../support/storeFixtures';
 const STEPS = [
   ['fileStorage', 'openFile', ''],
   ['databaseDriver', 'createTemporaryDatabase', ''],
-  ['connection', 'runAsync', 'VACUUM'],
   ['logoStorage', 'listLogos', ''],
+  ['logoStorage', 'writeLogo', ''],
+  ['connection', 'runAsync', 'VACUUM'],
   ['fileStorage', 'createExportFile', ''],
   ['fileStorage', 'retainFile', ''],
-  ['logoStorage', 'writeLogo', ''],
   ['connection', 'runAsync', 'ATTACH'],
   ['connection', 'runAsync', 'INSERT OR IGNORE INTO issuedNumber'],
   ['connection', 'runAsync', 'DELETE FROM companyProfile'],

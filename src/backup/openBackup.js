@@ -63,10 +63,15 @@ async function loadBackup(uri, { database, services, reportProgress }) {
     logos,
     services,
   );
-  // Last, since a trigger in the file could change rows on any write.
-  await validateDatabase(connection, reportValidation);
+  // Validation comes last, since a trigger in the file could change rows on any
+  // write. On a phone, SQLite checks the two databases on separate threads.
+  const [deviceRecordCounts] = await Promise.all([
+    countDeviceRecords(services.database),
+    validateDatabase(connection, reportValidation),
+  ]);
   return {
     createdAt,
+    deviceRecordCounts,
     recordCounts: await countRecords(connection),
     settings: await getSettings(connection),
     logos: renamedLogos,
@@ -86,7 +91,6 @@ export async function openBackup(uri, services, reportProgress) {
       ...(await loadBackup(uri, { database, services, reportProgress })),
       database,
       isRetained: retainedBackups.some(retained => retained.uri === uri),
-      deviceRecordCounts: await countDeviceRecords(services.database),
       close: () => database.delete(),
     };
   } catch (error) {

@@ -1,16 +1,11 @@
 import { writeArchive } from './archiveWriter';
-import { replaceRows } from './rowReplacement';
 import { archiveUnreadableDatabase, countDeviceRecords } from './deviceData';
 import { writeMissingLogos } from './logoRestoration';
 import { splitProgress } from './progress';
 import { deleteOldRetainedBackups, retainBackup } from './retainedBackups';
+import { replaceRows } from './rowReplacement';
 
-async function replaceData(connection, { backup, services, reportProgress }) {
-  await writeMissingLogos(backup.logos, services.logoStorage);
-  await replaceRows(connection, backup, reportProgress);
-}
-
-async function retainAndReplaceData(
+async function retainAndReplaceRows(
   connection,
   { backup, services, reportProgress },
 ) {
@@ -24,11 +19,7 @@ async function retainAndReplaceData(
     fileStorage,
   );
   try {
-    await replaceData(connection, {
-      backup,
-      services,
-      reportProgress: reportReplacement,
-    });
+    await replaceRows(connection, backup, reportReplacement);
   } catch (error) {
     await fileStorage.deleteRetainedFile(retainedFileName);
     throw error;
@@ -39,19 +30,25 @@ async function retainAndReplaceData(
 
 /**
  * Replaces the device's data with a `backup` from `openBackup`. The steps before
- * the transaction only add files, so a failure or a kill leaves the old data whole.
+ * the transaction delete nothing, so a failure or a kill leaves the old data whole.
  */
 export async function restoreBackup(backup, services, reportProgress) {
-  const { database } = services;
+  const { database, logoStorage } = services;
+  await writeMissingLogos(backup.logos, logoStorage);
+
   // Checked again, since a cause such as a full disk may have passed.
   const isDatabaseReadable = Boolean(
     backup.deviceRecordCounts ?? (await countDeviceRecords(database)),
   );
-  if (!isDatabaseReadable) await archiveUnreadableDatabase(services);
-
-  // One task, so that no write falls between retaining the data and replacing it.
-  const restoreData = isDatabaseReadable ? retainAndReplaceData : replaceData;
-  await database.runExclusiveTask(connection =>
-    restoreData(connection, { backup, services, reportProgress }),
-  );
+  if (isDatabaseReadable) {
+    // One task, so that no write falls between retaining the data and replacing it.
+    await database.runExclusiveTask(connection =>
+      retainAndReplaceRows(connection, { backup, services, reportProgress }),
+    );
+  } else {
+    await archiveUnreadableDatabase(services);
+    await database.runExclusiveTask(connection =>
+      replaceRows(connection, backup, reportProgress),
+    );
+  }
 }

@@ -49,8 +49,12 @@ export const restoreOpenedBackup = createThunk(
   'backup/restore',
   async ({ backup, onProgress }, { dispatch, extra: services }) => {
     const { restoreBackup } = await import('../../backup/restoreBackup');
-    await restoreBackup(backup, services, createProgressReporter(onProgress));
-    await dispatch(loadAppData());
+    try {
+      await restoreBackup(backup, services, createProgressReporter(onProgress));
+    } finally {
+      // A failed restore may already have archived an unreadable database.
+      await dispatch(loadAppData());
+    }
   },
 );
 
