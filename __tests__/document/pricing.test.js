@@ -159,6 +159,20 @@ test('totals recurring lines apart', () => {
   expect(text).toContain('VAT 20% $24.00 a month Total $144.00 a month');
 });
 
+test('gives monthly and yearly lines a total each', () => {
+  const text = getPricingText({
+    lineItems: [
+      DESIGN_LINE,
+      HOSTING_LINE,
+      { description: 'Domain', unitPrice: 10_00, billingPeriod: 'year' },
+    ],
+  });
+
+  expect(text).toContain(
+    'Total $144.00 a month Subtotal $10.00 a year VAT 20% $2.00 a year Total $12.00 a year',
+  );
+});
+
 test('prints the recurring amount as the total when every line recurs', () => {
   const text = getDocumentText(createRecurringOnlySample());
 

@@ -38,15 +38,19 @@ export function buildTotals(context) {
   </div>`;
 }
 
-/** Shows how taxed recurring lines reach the amount that follows the grand total. */
+/** Shows how taxed recurring lines reach each amount that follows the grand total. */
 export function buildRecurringTotals(context) {
   const { recurringTotals } = context.totals;
   if (recurringTotals.every(({ taxTotal }) => taxTotal === 0)) return null;
 
-  const recurringOnlyTotals = { subtotal: 0, recurringTotals };
+  const rows = recurringTotals.map(periodTotals =>
+    buildTotalsRows(
+      { subtotal: 0, recurringTotals: [periodTotals] },
+      'recurring-total',
+      context,
+    ),
+  );
   return html`<div class="totals-block">
-    <div class="totals">
-      ${buildTotalsRows(recurringOnlyTotals, 'recurring-total', context)}
-    </div>
+    <div class="totals">${rows}</div>
   </div>`;
 }
