@@ -1,10 +1,5 @@
 import { createSample } from '../../dev/samples/builders';
-import {
-  createSamplePrintJob,
-  createSampleSnapshot,
-} from '../../dev/samples/sampleDocument';
-import { createPrintJob } from '../../src/document/printJob';
-import { getTranslator } from '../../src/i18n';
+import { createSamplePrintJob } from '../../dev/samples/sampleDocument';
 
 test('describes the file for the printer', () => {
   const sample = createSample({
@@ -31,14 +26,7 @@ test.each([
   [true, true],
   [false, false],
 ])('with usesCssMargins=%s, hasPageRule=%s', (usesCssMargins, hasPageRule) => {
-  const snapshot = createSampleSnapshot(createSample());
-
-  const { html } = createPrintJob({
-    snapshot,
-    t: getTranslator('en'),
-    logoDataUri: null,
-    usesCssMargins,
-  });
+  const { html } = createSamplePrintJob(createSample(), {}, { usesCssMargins });
 
   expect(html.includes('@page')).toBe(hasPageRule);
 });

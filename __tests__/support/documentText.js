@@ -5,6 +5,6 @@ export function getDocumentText(sample, revision) {
   const { html } = createSamplePrintJob(sample, revision);
   return html
     .slice(html.indexOf('<body>'))
-    .replace(/(<[^>]*>|\s)+/g, ' ')
+    .replace(/(<style>[^<]*|<[^>]*>|\s)+/g, ' ')
     .trim();
 }

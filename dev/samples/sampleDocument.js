@@ -37,13 +37,20 @@ export function createSampleSnapshot(
   return { ...snapshot, signature };
 }
 
-/** Returns the print job that Android would get. `revision` is as for `createSampleSnapshot`. */
-export function createSamplePrintJob(sample, revision) {
+/**
+ * Returns the print job that Android would get, or iOS without `usesCssMargins`.
+ * `revision` is as for `createSampleSnapshot`.
+ */
+export function createSamplePrintJob(
+  sample,
+  revision,
+  { usesCssMargins = true } = {},
+) {
   const snapshot = createSampleSnapshot(sample, revision);
   return createPrintJob({
     snapshot,
     t: getTranslator(snapshot.options.language),
     logoDataUri: sample.logoDataUri,
-    usesCssMargins: true,
+    usesCssMargins,
   });
 }

@@ -4,16 +4,26 @@ import { PAGE_MARGIN, PAPER_DIMENSIONS } from '../pageSetup';
 /** iOS prints a CSS point 1/15 larger than a PDF point, and an overfull cover adds a blank page. */
 const COVER_HEIGHT_RATIO = 0.92;
 
-/** Without `usesCssMargins`, the printer sets the paper size and margins. */
+/** `usesCssMargins` is true for Chromium. On iOS, the printer sets the paper size and margins. */
 export function buildPageStyles(paperSize, usesCssMargins) {
   const { width, height } = PAPER_DIMENSIONS[paperSize];
   const coverHeight = Math.floor(
     (height - 2 * PAGE_MARGIN) * COVER_HEIGHT_RATIO,
   );
-  const pageRule = css`
+  const chromiumRules = css`
     @page {
       size: ${width}pt ${height}pt;
       margin: ${PAGE_MARGIN}pt;
+    }
+    /* Chromium lays out once before it paginates, and reuses that only at the same width. */
+    body {
+      width: ${width - 2 * PAGE_MARGIN}pt;
+    }
+    /* The web view is never shown, so this skips its layouts before and after printing. */
+    @media screen {
+      body {
+        content-visibility: hidden;
+      }
     }
   `;
   const paginationRules = css`
@@ -37,5 +47,5 @@ export function buildPageStyles(paperSize, usesCssMargins) {
       margin-bottom: calc(-1 * var(--reserved-height));
     }
   `;
-  return [usesCssMargins && pageRule, paginationRules];
+  return [usesCssMargins && chromiumRules, paginationRules];
 }

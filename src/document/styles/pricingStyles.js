@@ -9,17 +9,16 @@ export const PRICING_STYLES = css`
   .pricing > .keep-with-next {
     --reserved-height: 16rem;
   }
-  .pricing .row:first-child,
-  .pricing .row:first-child > :first-child {
+  .pricing td > .row:first-child,
+  .pricing td > .row:first-child > :first-child {
     break-inside: auto;
   }
   /* WebKit moves a flex container to the next page whole, but splits a table. */
-  .pricing:not(.stacked) .row:first-child .cells {
+  .pricing:not(.stacked) td > .row:first-child .cells {
     display: table;
-    width: 100%;
     table-layout: fixed;
   }
-  .pricing:not(.stacked) .row:first-child .cells > div {
+  .pricing:not(.stacked) td > .row:first-child .cells > div {
     display: table-cell;
   }
   .list-heading {
@@ -40,9 +39,13 @@ export const PRICING_STYLES = css`
   .row h3.text-line {
     margin-top: 0.5rem;
   }
+  /* An inline box cannot split, so Chromium reuses its layout when it paginates. */
   .cells {
-    display: flex;
+    display: inline-flex;
+    align-items: flex-start;
+    width: 100%;
     padding-top: var(--row-padding);
+    vertical-align: top;
   }
   .column-titles {
     padding-bottom: 0.5rem;
@@ -52,6 +55,8 @@ export const PRICING_STYLES = css`
     flex: 1;
     min-width: 0;
     font-weight: 700;
+    text-align: left;
+    white-space: pre-wrap;
   }
   .figure,
   .totals-value {
@@ -60,12 +65,13 @@ export const PRICING_STYLES = css`
   }
   .figure {
     flex: none;
+    min-width: 0;
     white-space: nowrap;
   }
-  .non-wrapping {
+  .cells .figure {
     white-space: pre;
   }
-  .wrapping {
+  .cells .wrapping {
     padding-left: 0.6rem;
     white-space: pre-line;
   }
@@ -81,7 +87,7 @@ export const PRICING_STYLES = css`
     justify-content: space-between;
     gap: 1.5rem;
     padding: calc(var(--row-padding) * 1.7) 0 0.4rem;
-    border-bottom: 1px solid;
+    border-bottom: 1px solid var(--divider);
     color: var(--brand-text);
     font-size: 1.06rem;
     font-weight: 700;
@@ -146,6 +152,9 @@ export const PRICING_STYLES = css`
   .recurring-total,
   .recurring-note {
     font-weight: 700;
+  }
+  .recurring-total + .totals-row {
+    margin-top: 0.7rem;
   }
   .recurring-note,
   .tax-note {

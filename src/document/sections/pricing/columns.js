@@ -64,11 +64,11 @@ function getColumnWidth(texts, canWrap) {
 
 /**
  * Returns the columns after the description that `lineItems` use, each as
- * `{ title, canWrap, width, textsByLineItem }`, with `width` in rem.
+ * `{ className, title, canWrap, width, textsByLineItem }`, with `width` in rem.
  */
 export function createColumns(lineItems, context) {
   return defineColumns(lineItems, context).map(
-    ({ title, formatCell, canWrap }) => {
+    ({ title, formatCell, canWrap }, index) => {
       const textsByLineItem = new Map(
         lineItems.map(lineItem => [lineItem, formatCell(lineItem)]),
       );
@@ -76,7 +76,8 @@ export function createColumns(lineItems, context) {
         [title, ...textsByLineItem.values()],
         canWrap,
       );
-      return { title, canWrap, width, textsByLineItem };
+      const className = `column-${index}`;
+      return { className, title, canWrap, width, textsByLineItem };
     },
   );
 }

@@ -25,7 +25,7 @@ export function buildPricing(context) {
   const recurringList = {
     title: t('document.recurringFees'),
     lineItems: recurring,
-    footer: buildRecurringTotals(context),
+    totals: buildRecurringTotals(context),
   };
   const optionList = {
     title: t('document.options'),

@@ -6,7 +6,7 @@ import {
   listLineTaxes,
   listLineTaxLabels,
 } from './lineLabels';
-import { buildLineRow } from './lineRow';
+import { attachTotals, buildLineRow } from './lineRow';
 
 /** "before VAT", or null when the listed amounts are final. */
 function formatTaxRemark(lineItems, { proposal, t }) {
@@ -37,8 +37,8 @@ function buildCalculation(lineItem, showsTaxes, context) {
   return terms.map((term, index) => [index > 0 && ' · ', term]);
 }
 
-/** Prints lines that stand apart from the total, under `title` and an optional `remark`. */
-export function buildLineList({ title, remark, lineItems, footer }, context) {
+/** Prints lines that stand apart from the total, under `title`. `remark` and the markup `totals` are optional. */
+export function buildLineList({ title, remark, lineItems, totals }, context) {
   if (lineItems.length === 0) return null;
 
   const { proposal, labels } = context;
@@ -52,19 +52,21 @@ export function buildLineList({ title, remark, lineItems, footer }, context) {
       ({ id }) => id === lineItem.sectionId,
     );
     const amount = labels.formatLineAmount(lineItem, proposal.currency);
-    const cells = html`<div class="calculation">
+    const figures = html`<div class="calculation">
         ${buildCalculation(lineItem, showsTaxes, context)}
       </div>
       <div class="figure">${amount}</div>`;
     return buildLineRow(
       {
         lineItem,
-        cells,
+        figures,
         remark: section?.title,
         heading: index === 0 && heading,
       },
       context,
     );
   });
-  return html`<section class="line-list">${rows} ${footer}</section>`;
+  return html`<section class="line-list">
+    ${attachTotals(rows, lineItems, totals)}
+  </section>`;
 }

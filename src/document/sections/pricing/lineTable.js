@@ -1,20 +1,34 @@
 import { groupBy, sumBy } from '../../../domain/objects';
 import { isRecurringOnly } from '../../../domain/totals';
-import { html } from '../../html';
-import { isolateText } from '../../userText';
+import { css, html } from '../../html';
+import { isolateText, isUnbreakableText } from '../../userText';
 import { createColumns } from './columns';
-import { buildLineRow } from './lineRow';
+import { attachTotals, buildCells, buildLineRow } from './lineRow';
 import { buildTotals } from './totals';
 
 /** In rem. Wider figures go under the description, which would have no room beside them. */
 const MAX_INLINE_FIGURES_WIDTH = 36;
 
-function buildCell({ width, canWrap }, text) {
-  // A cell preserves line breaks, so Prettier must add none.
+/** Chromium parses a style attribute on each figure several times slower than these rules. */
+function buildColumnStyles(columns) {
+  const rules = columns.map(
+    ({ className, width }) => css`
+      .${className} {
+        width: ${width}rem;
+      }
+    `,
+  );
+  return html`<style>
+    ${rules}
+  </style>`;
+}
+
+function buildFigure({ className, canWrap }, text) {
+  // A figure preserves line breaks, so Prettier must add none.
   // prettier-ignore
   return canWrap
-    ? html`<div class="figure wrapping" style="width:${width}rem" dir="auto">${text}</div>`
-    : html`<div class="figure non-wrapping" style="width:${width}rem">${text}</div>`;
+    ? html`<div class="figure wrapping ${className}" dir="auto">${text}</div>`
+    : html`<div class="figure ${className}">${text}</div>`;
 }
 
 function buildSectionHeading({ id, title }, { totals, formatAmount }) {
@@ -36,10 +50,10 @@ function buildRows(lineItems, columns, context) {
     return sectionLineItems.map((lineItem, index) => {
       const heading =
         index === 0 && section && buildSectionHeading(section, context);
-      const cells = columns.map(column =>
-        buildCell(column, column.textsByLineItem.get(lineItem)),
+      const figures = columns.map(column =>
+        buildFigure(column, column.textsByLineItem.get(lineItem)),
       );
-      return buildLineRow({ lineItem, cells, heading }, context);
+      return buildLineRow({ lineItem, figures, heading }, context);
     });
   });
 }
@@ -51,35 +65,39 @@ function buildRows(lineItems, columns, context) {
 export function buildLineTable(lineItems, context) {
   const { t } = context;
   const heading = html`<h2 class="list-heading">${t('document.pricing')}</h2>`;
+  const totals = buildTotals(context);
   if (lineItems.length === 0) {
-    return html`<section class="unbreakable">
-      ${heading} ${buildTotals(context)}
-    </section>`;
+    return html`<section class="unbreakable">${heading} ${totals}</section>`;
   }
 
   const columns = createColumns(lineItems, context);
   const isStacked =
     sumBy(columns, ({ width }) => width) > MAX_INLINE_FIGURES_WIDTH;
-  return html`<section class="pricing ${isStacked && 'stacked'}">
+  // A single row stays with both the heading and the totals, so the section moves whole.
+  const isUnbreakable =
+    lineItems.length === 1 && isUnbreakableText(lineItems[0].details);
+  const columnTitles = buildCells(
+    t('document.columns.description'),
+    columns.map(column => buildFigure(column, column.title)),
+  );
+  const rows = buildRows(lineItems, columns, context);
+  const body = isUnbreakable
+    ? [rows, totals]
+    : attachTotals(rows, lineItems, totals);
+  return html`<section
+    class="pricing ${isStacked && 'stacked'} ${isUnbreakable && 'unbreakable'}"
+  >
+    ${buildColumnStyles(columns)}
     <div class="keep-with-next">${heading}</div>
     <table>
       <thead>
         <tr>
-          <td>
-            <div class="cells column-titles overline">
-              <div class="description">
-                ${t('document.columns.description')}
-              </div>
-              ${columns.map(column => buildCell(column, column.title))}
-            </div>
-          </td>
+          <td class="column-titles overline">${columnTitles}</td>
         </tr>
       </thead>
       <tbody>
         <tr>
-          <td>
-            ${buildRows(lineItems, columns, context)} ${buildTotals(context)}
-          </td>
+          <td>${body}</td>
         </tr>
       </tbody>
     </table>
