@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 // A calendar date is a 'YYYY-MM-DD' string in the device's time zone. It never
@@ -8,7 +8,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 /** Returns the local calendar date of a Date or a timestamp. */
 export function toCalendarDate(dateOrTimestamp) {
-  return lightFormat(new Date(dateOrTimestamp), 'yyyy-MM-dd');
+  return formatISO(dateOrTimestamp, { representation: 'date' });
 }
 
 /** Returns the local start of `calendarDate` as a Date. */
