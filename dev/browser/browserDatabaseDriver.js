@@ -21,9 +21,15 @@ async function openChunks(chunks) {
   );
 }
 
+/** Vacuums a copy in memory, since rewriting a browser's file is slow. */
 async function copyToBytes(liveConnection) {
-  await liveConnection.execAsync('VACUUM');
-  return liveConnection.serializeAsync();
+  const copy = await openChunks([await liveConnection.serializeAsync()]);
+  try {
+    await copy.execAsync('VACUUM');
+    return await copy.serializeAsync();
+  } finally {
+    await copy.closeAsync();
+  }
 }
 
 async function attachDatabase(liveConnection, source, schemaName) {
