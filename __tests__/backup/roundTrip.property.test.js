@@ -127,7 +127,7 @@ test('restores every row of every table and every logo', () =>
     { ...PROPERTY_OPTIONS, numRuns: 20 },
   ));
 
-// A new table fails here until the history fills it, and then above until it is restored.
+// A new table fails here until the history fills it, so the round trip covers it.
 test('generates a history that leaves no table of the schema empty', async () => {
   const [history] = fc.sample(historyArbitrary, {
     ...PROPERTY_OPTIONS,

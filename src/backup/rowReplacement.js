@@ -43,11 +43,11 @@ async function copyRows(transaction, backup, reportProgress) {
     'INSERT OR IGNORE INTO issuedNumber SELECT * FROM backup.issuedNumber',
   );
   for (const [index, { name }] of REPLACED_TABLES.entries()) {
+    await reportProgress(index / REPLACED_TABLES.length);
     await transaction.runAsync(`DELETE FROM ${name}`);
     await transaction.runAsync(
       `INSERT INTO ${name} SELECT * FROM backup.${name}`,
     );
-    await reportProgress((index + 1) / REPLACED_TABLES.length);
   }
   await replaceSettings(transaction, backup);
   await assertForeignKeys(transaction);
