@@ -95,6 +95,11 @@ test('questions and failures', async ({
 
   await getStep(page, 5).tap();
   await getField(page, t('proposal.fields.terms')).fill('Net 60.');
+  await page
+    .getByText(t('wizard.terms.saveToProfile'))
+    .scrollIntoViewIfNeeded();
+  await captureScreen('wizard-save-to-profile');
+
   await getStep(page, 1).tap();
   await page.getByRole('radio', { name: 'Northline Workshops' }).tap();
   await expect(page.getByText(t('wizard.sender.replace.title'))).toBeVisible();

@@ -11,6 +11,7 @@ import { useStepForm } from '../../hooks/useStepForm';
 import StepLayout from '../layout/StepLayout';
 import StepHeading from '../StepHeading';
 import PaymentSchedule from './PaymentSchedule';
+import SaveToProfileButton from './SaveToProfileButton';
 import ValidUntilField from './ValidUntilField';
 
 export default function TermsStep() {
@@ -49,6 +50,7 @@ export default function TermsStep() {
           isMultiline
           isOptional
         />
+        <SaveToProfileButton draftField="terms" profileField="defaultTerms" />
         <TextField
           control={control}
           name="paymentDetails"
@@ -56,6 +58,10 @@ export default function TermsStep() {
           placeholder={t('profiles.form.paymentPlaceholder')}
           isMultiline
           isOptional
+        />
+        <SaveToProfileButton
+          draftField="paymentDetails"
+          profileField="paymentDetails"
         />
         <TextField
           control={control}
