@@ -100,6 +100,12 @@ test('unpriced items', async ({ page, captureScreen, t }) => {
   await tapButton(page, t('items.unpriced.action'));
   await expect(getField(page, t('items.fields.unitPrice'))).toBeFocused();
   await captureScreen('items-unpriced-editor');
+
+  await tapButton(page, t('common.close'));
+  await tapButton(page, t('wizard.preview'));
+  await tapButton(page, t('detail.actions.share'));
+  await expect(page.getByText(t('items.unpriced.shareTitle'))).toBeVisible();
+  await captureScreen('items-unpriced-share');
 });
 
 test('breakdown of many tax rates', async ({ page, captureScreen, t }) => {

@@ -65,3 +65,16 @@ export function toItemSuggestion(savedItem, priceBasis) {
     unitPrice: isQuotedIn(savedItem, priceBasis) ? unitPrice : null,
   };
 }
+
+/** Returns the price that `item` was last quoted at in `priceBasis`, per the same unit and billing period, or null. */
+export function findLastPrice(savedItems, item, priceBasis) {
+  const matchKey = createMatchKey(item.description);
+  const match = savedItems.find(
+    savedItem =>
+      savedItem.matchKey === matchKey &&
+      savedItem.unit === (item.unit || null) &&
+      savedItem.billingPeriod === item.billingPeriod &&
+      isQuotedIn(savedItem, priceBasis),
+  );
+  return match?.unitPrice ?? null;
+}

@@ -7,6 +7,7 @@ import { STATUS } from '../domain/status';
 import { selectProposal } from '../store/slices/proposalsSlice';
 import { useAsyncAction } from './useAsyncAction';
 import { useStatusChange } from './useStatusChange';
+import { useUnpricedConfirmation } from './useUnpricedConfirmation';
 
 /** Returns `[sharePdf(uri), isPending]`. Omit `proposalId` when the PDF is a stored revision. */
 export function useSharePdf(proposalId) {
@@ -14,15 +15,19 @@ export function useSharePdf(proposalId) {
   const store = useStore();
   const { fileSharing } = useServices();
   const requestConfirmation = useConfirmation();
+  const confirmUnpricedItems = useUnpricedConfirmation();
   const [changeStatus] = useStatusChange(proposalId, () =>
     showSuccessToast(t('detail.statusChanged.Sent')),
   );
 
   return useAsyncAction(async uri => {
-    await fileSharing.shareFile({ uri, fileType: 'pdf' });
     // The status may have changed while the PDF was being created.
     const proposal = selectProposal(store.getState(), proposalId);
-    if (proposal?.status !== STATUS.DRAFT) return;
+    const isDraft = proposal?.status === STATUS.DRAFT;
+    if (isDraft && !(await confirmUnpricedItems(proposal.lineItems))) return;
+
+    await fileSharing.shareFile({ uri, fileType: 'pdf' });
+    if (!isDraft) return;
 
     // The share sheet does not report cancellation, so only the user knows.
     const isConfirmed = await requestConfirmation({

@@ -180,3 +180,42 @@ describe('Add from past items', () => {
     ).toBeOnTheScreen();
   });
 });
+
+describe('a line without a price', () => {
+  async function openUnpricedHosting(lineFields, pricing) {
+    const lineItem = createLineItem({
+      ...HOSTING,
+      unitPrice: 0,
+      ...lineFields,
+    });
+    const step = await renderItemsStep(
+      { currency: 'GBP', lineItems: [lineItem], ...pricing },
+      library,
+    );
+    await pressButton('Add prices');
+    return step;
+  }
+
+  test('takes its last price in one tap', async () => {
+    const { listLineValues } = await openUnpricedHosting();
+
+    await pressButton('Use last price: £45.00');
+    await pressButton('Done');
+
+    expect(listLineValues('unitPrice')).toEqual([4500]);
+  });
+
+  test.each([
+    ['unit', { unit: 'servers' }, {}],
+    ['billing period', { billingPeriod: 'year' }, {}],
+    ['currency', {}, { currency: 'EUR' }],
+    ['tax mode', {}, { pricesIncludeTax: true }],
+  ])(
+    'is not offered a price from another %s',
+    async (_name, lineFields, pricing) => {
+      await openUnpricedHosting(lineFields, pricing);
+
+      expect(screen.queryByText(/^Use last price/)).toBeNull();
+    },
+  );
+});

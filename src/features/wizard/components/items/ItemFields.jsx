@@ -9,6 +9,7 @@ import { useFormatter } from '../../../../contexts/FormatterContext';
 import { formatDecimalInput } from '../../../../domain/decimalInput';
 import { useDraftField } from '../../hooks/useDraftField';
 import ItemSuggestions from '../library/ItemSuggestions';
+import LastPriceChip from '../library/LastPriceChip';
 import ItemOptions from './ItemOptions';
 
 /** The fields of a `useItemForm(lineItem)` form. `priceInputProps` go to the unit price field. */
@@ -23,12 +24,14 @@ export default function ItemFields({ lineItem, priceInputProps }) {
   const [search, setSearch] = useState(null);
   const clearSearch = () => setSearch(null);
   const moneyInputFormat = formatter.getMoneyInputFormat(currency);
+  const isNew = lineItem.description === '';
+  const isUnpriced = !isNew && lineItem.unitPrice === 0;
 
   // The fields stay mounted from one line to the next, so that the keyboard stays open.
   useEffect(() => {
-    if (lineItem.description === '') descriptionRef.current.focus();
-    else if (lineItem.unitPrice === 0) unitPriceRef.current.focus();
-  }, [lineItem]);
+    if (isNew) descriptionRef.current.focus();
+    else if (isUnpriced) unitPriceRef.current.focus();
+  }, [isNew, isUnpriced, lineItem]);
 
   // Details written for another client must not reach the PDF unseen.
   function revealSuggestion({ details }) {
@@ -81,6 +84,7 @@ export default function ItemFields({ lineItem, priceInputProps }) {
           onFocus={clearSearch}
         />
       </FieldRow>
+      {isUnpriced && <LastPriceChip />}
       <ItemOptions key={lineItem.id} ref={optionsRef} lineItem={lineItem} />
     </>
   );
