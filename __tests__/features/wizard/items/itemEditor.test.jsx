@@ -138,7 +138,7 @@ describe('a double tap', () => {
       await pressButton(sheetButtonName);
 
       await pressButton(buttonName);
-      await pressButton(buttonName);
+      await userEvent.press(screen.getByRole('button', { name: buttonName }));
 
       expect(listLineValues('description')).toEqual(expectedDescriptions);
     },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../../../components/buttons/Button';
 import DeleteButton from '../../../../components/buttons/DeleteButton';
+import DoubleTapGuard from '../../../../components/buttons/DoubleTapGuard';
 import IconButton from '../../../../components/buttons/IconButton';
 import { showSuccessToast } from '../../../../components/feedback/toasts';
 import FormSheet from '../../../../components/layout/FormSheet';
@@ -10,7 +11,6 @@ import {
   findLineItemIndex,
   insertLineItems,
 } from '../../../../domain/lineItems';
-import { useDoubleTapDetection } from '../../../../hooks/useDoubleTapDetection';
 import {
   selectLineItem,
   selectLineItemCount,
@@ -32,7 +32,6 @@ export default function ItemEditorSheet({
   const { t } = useTranslation();
   const { createLineItem, updatePricing } = usePricingEditor();
   const { form, saveLineItem } = useItemForm(lineItem);
-  const detectDoubleTap = useDoubleTapDetection();
   const isNew = useSelector(state => !selectLineItem(state, lineItem.id));
   const lineItemCount = useSelector(selectLineItemCount);
 
@@ -60,10 +59,6 @@ export default function ItemEditorSheet({
     showSuccessToast(t('items.duplicated'));
   }
 
-  function duplicateItem() {
-    if (!detectDoubleTap()) form.handleSubmit(saveAndEditCopy)();
-  }
-
   function deleteAndClose() {
     onClose();
     onDeleteLineItem(lineItem.id);
@@ -81,11 +76,13 @@ export default function ItemEditorSheet({
       headerActions={
         !isNew && (
           <>
-            <IconButton
-              icon={Copy}
-              label={t('common.duplicate')}
-              onPress={duplicateItem}
-            />
+            <DoubleTapGuard key={lineItem.id}>
+              <IconButton
+                icon={Copy}
+                label={t('common.duplicate')}
+                onPress={() => form.handleSubmit(saveAndEditCopy)()}
+              />
+            </DoubleTapGuard>
             <DeleteButton onPress={deleteAndClose} />
           </>
         )

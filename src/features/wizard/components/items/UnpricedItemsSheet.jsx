@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DeleteButton from '../../../../components/buttons/DeleteButton';
+import DoubleTapGuard from '../../../../components/buttons/DoubleTapGuard';
 import FormSheet from '../../../../components/layout/FormSheet';
-import { useDoubleTapDetection } from '../../../../hooks/useDoubleTapDetection';
 import { useItemForm } from '../../hooks/items/useItemForm';
 import ItemFields from './ItemFields';
 import LineTotal from './LineTotal';
@@ -18,7 +18,6 @@ export default function UnpricedItemsSheet({
   const lineItem = lineItems[index];
   const isLast = index === lineItems.length - 1;
   const { form, saveLineItem } = useItemForm(lineItem);
-  const detectDoubleTap = useDoubleTapDetection();
 
   function openNextItem() {
     if (isLast) onClose();
@@ -30,7 +29,6 @@ export default function UnpricedItemsSheet({
   }
 
   function deleteAndContinue() {
-    if (detectDoubleTap()) return;
     onDeleteLineItem(lineItem.id);
     openNextItem();
   }
@@ -42,7 +40,11 @@ export default function UnpricedItemsSheet({
         itemCount: lineItems.length,
       })}
       form={form}
-      headerActions={<DeleteButton onPress={deleteAndContinue} />}
+      headerActions={
+        <DoubleTapGuard key={lineItem.id}>
+          <DeleteButton onPress={deleteAndContinue} />
+        </DoubleTapGuard>
+      }
       summary={<LineTotal />}
       submitLabel={isLast ? t('common.done') : t('items.unpriced.next')}
       onSubmit={saveAndContinue}

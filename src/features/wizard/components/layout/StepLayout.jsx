@@ -3,18 +3,22 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 import Button from '../../../../components/buttons/Button';
+import ButtonRow from '../../../../components/buttons/ButtonRow';
+import DoubleTapGuard from '../../../../components/buttons/DoubleTapGuard';
 import Screen from '../../../../components/layout/Screen';
 import AppText from '../../../../components/text/AppText';
 import { WIZARD_STEPS } from '../../../../domain/proposal';
 import { useIssueMessage } from '../../../../hooks/useIssueMessage';
-import { selectFirstDraftIssue } from '../../../../store/slices/draftSlice';
+import {
+  selectFirstDraftIssue,
+  selectStepDirection,
+} from '../../../../store/slices/draftSlice';
 import { useDraftField } from '../../hooks/useDraftField';
 import { useOpenStep } from '../../hooks/useOpenStep';
 import { useSaveStatus } from '../../hooks/useSaveStatus';
 import PreviewShortcut from './PreviewShortcut';
 import ProgressBar from './ProgressBar';
 import SaveFailureNotice from './SaveFailureNotice';
-import StepButtonRow from './StepButtonRow';
 import StepTransition from './StepTransition';
 
 /**
@@ -39,6 +43,7 @@ export default function StepLayout({
   const number = useDraftField('number');
   const step = useDraftField('wizardStep');
   const firstIssue = useSelector(selectFirstDraftIssue, shallowEqual);
+  const hasStepChanged = useSelector(selectStepDirection) !== null;
   const selectStep = onStepChange ?? openStep;
   const isNextDisabled = firstIssue !== null && firstIssue.step <= step;
 
@@ -51,23 +56,25 @@ export default function StepLayout({
           {getIssueMessage(firstIssue)}
         </AppText>
       )}
-      <StepButtonRow>
-        {step > WIZARD_STEPS.SENDER && (
+      <DoubleTapGuard isEnabled={hasStepChanged}>
+        <ButtonRow>
+          {step > WIZARD_STEPS.SENDER && (
+            <Button
+              variant="secondary"
+              label={t('common.back')}
+              onPress={() => selectStep(step - 1)}
+            />
+          )}
+          {requiredButton}
           <Button
-            variant="secondary"
-            label={t('common.back')}
-            onPress={() => selectStep(step - 1)}
+            label={t('wizard.next')}
+            trailingIcon={ArrowRight}
+            isDisabled={isNextDisabled}
+            onPress={() => selectStep(step + 1)}
+            {...nextButtonProps}
           />
-        )}
-        {requiredButton}
-        <Button
-          label={t('wizard.next')}
-          trailingIcon={ArrowRight}
-          isDisabled={isNextDisabled}
-          onPress={() => selectStep(step + 1)}
-          {...nextButtonProps}
-        />
-      </StepButtonRow>
+        </ButtonRow>
+      </DoubleTapGuard>
     </>
   );
 
