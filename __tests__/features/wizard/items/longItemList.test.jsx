@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createSections } from '../../../../dev/samples/builders';
 import { fillFields, pressButton } from '../../../support/controls';
-import { renderItemsStep } from '../../../support/renderItemsStep';
+import { addItem, renderItemsStep } from '../../../support/renderItemsStep';
 import { recordRenders } from '../../../support/renderProfiler';
 import { createNumberedLines } from '../../../support/storeFixtures';
 
@@ -78,4 +78,13 @@ test('names the line limit instead of duplicating a line', async () => {
     'A proposal can have at most 500 items.',
   );
   expect(step.getDraft().lineItems).toHaveLength(500);
+});
+
+test('says where a new line is when the end of the list is far away', async () => {
+  await pressButton(/^Line 2,/);
+  await pressButton('Delete');
+
+  await addItem({ Description: 'Delivery' });
+
+  expect(screen.getByText('Added at the end of the list')).toBeOnTheScreen();
 });

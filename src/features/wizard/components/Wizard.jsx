@@ -2,10 +2,8 @@ import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { WIZARD_STEPS } from '../../../domain/proposal';
 import { selectWasMarkedSent } from '../../../store/slices/draftSlice';
-import { useAutosave } from '../hooks/useAutosave';
 import { useDraftField } from '../hooks/useDraftField';
 import { useExitToPreview } from '../hooks/useExitToPreview';
-import { useSaveOnLeave } from '../hooks/useSaveOnLeave';
 import { useStepBackHandler } from '../hooks/useStepBackHandler';
 import ClientStep from './client/ClientStep';
 import ItemsStep from './items/ItemsStep';
@@ -22,8 +20,6 @@ export default function Wizard() {
   const hasSender = useDraftField('profileId') !== null;
   const wasMarkedSent = useSelector(selectWasMarkedSent);
   const exitToPreview = useExitToPreview();
-  useAutosave();
-  useSaveOnLeave();
   useStepBackHandler(step);
 
   // Back from the preview must not lead into the form of a sent proposal,

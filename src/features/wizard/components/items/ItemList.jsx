@@ -16,6 +16,9 @@ import SectionRow from './SectionRow';
 // The library's default makes the dragged row translucent.
 const DRAG_ANIMATIONS = { opacity: 1 };
 
+// In viewport heights. Inserting or deleting a line renders every mounted row after it.
+const WINDOW_SIZE = 5;
+
 /** `rows` is the result of `buildItemRows`. */
 function ItemList({ rows, onAddItem, onOpenSheet }) {
   const { panGesture, notifyDragChange, moveRow } = useItemReorder(rows.length);
@@ -56,6 +59,7 @@ function ItemList({ rows, onAddItem, onOpenSheet }) {
       <ReorderableList
         data={rows}
         renderItem={renderRow}
+        windowSize={WINDOW_SIZE}
         ListHeaderComponent={<ItemsHeader onOpenSheet={onOpenSheet} />}
         ListHeaderComponentStyle={
           rows[0].type === ROW_TYPES.LINE_ITEM && styles.headerAboveCard
