@@ -50,6 +50,8 @@ const NETWORK_MESSAGE = 'The app makes no network requests.';
 
 const MEMBERS_MISSING_FROM_HERMES = [
   { property: 'toSorted' },
+  { property: 'formatRange' },
+  { property: 'formatRangeToParts' },
   { property: 'formatToParts' },
   { object: 'Array', property: 'fromAsync' },
   { object: 'Intl', property: 'DisplayNames' },
@@ -63,11 +65,14 @@ const MEMBERS_MISSING_FROM_HERMES = [
   { object: 'Object', property: 'groupBy' },
 ];
 const GLOBALS_MISSING_FROM_HERMES = [
+  'Atomics',
   'Buffer',
   'crypto',
   'document',
+  'FinalizationRegistry',
   'Iterator',
   'localStorage',
+  'SharedArrayBuffer',
   'WebAssembly',
   'window',
   'Worker',
