@@ -56,6 +56,17 @@ test('shows the taxes of each line when the rates are mixed', () => {
   );
 });
 
+test('shows the discount of each line', () => {
+  const text = getPricingText({
+    lineItems: ['10', '25', '10'].map(discountPct => ({
+      ...DESIGN_LINE,
+      discountPct,
+    })),
+  });
+
+  expect(text.match(/\d+% off/g)).toEqual(['10% off', '25% off', '10% off']);
+});
+
 test('shows a line discount beside mixed tax rates', () => {
   const text = getPricingText({
     lineItems: [

@@ -6,6 +6,9 @@ import {
 
 /** Returns the wording of amounts and taxes that screens and documents share. */
 export function createLabels(t, formatter) {
+  // Many lines share one discount, and translating it for each is slow.
+  const discountLabels = new Map();
+
   /** "£144.00", or "£144.00 a month" with a `billingPeriod`. */
   function formatAmount(amount, currency, billingPeriod) {
     const money = formatter.formatMoney(amount, currency);
@@ -62,9 +65,11 @@ export function createLabels(t, formatter) {
 
   /** "10% off". */
   function formatLineDiscount({ discountPct }) {
-    return t('labels.percentOff', {
-      percent: formatter.formatPercent(discountPct),
-    });
+    if (!discountLabels.has(discountPct)) {
+      const percent = formatter.formatPercent(discountPct);
+      discountLabels.set(discountPct, t('labels.percentOff', { percent }));
+    }
+    return discountLabels.get(discountPct);
   }
 
   /** "VAT 10% on €19,157.90". A single tax on the whole subtotal does not repeat it. */
