@@ -27,6 +27,7 @@ export default function PdfPreview({
   const { t } = useTranslation();
   const { pdfPrinter } = useServices();
   const { data: pdf, error, isLoading, retry } = exportQuery;
+  // Keyed by URI, so that a new export starts at page 1.
   const [pageNumbersByUri, setPageNumbersByUri] = useState({});
   const [sharePdf, isSharing] = useSharePdf(proposalId);
   const [printPdf, isPrinting] = useAsyncAction(

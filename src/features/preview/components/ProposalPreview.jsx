@@ -6,7 +6,10 @@ import { useDocumentOptionsChange } from '../hooks/useDocumentOptionsChange';
 import DocumentControls from './DocumentControls';
 import PdfPreview from './PdfPreview';
 
-/** The proposal's current content, exported again when a document option or today's date, which a draft prints, changes. */
+/**
+ * The proposal's current content. It is exported again when a document option
+ * changes, and on a new day, because a draft prints today's date.
+ */
 export default function ProposalPreview({ proposal, ...previewProps }) {
   const { t } = useTranslation();
   const { id, documentOptions } = proposal;
