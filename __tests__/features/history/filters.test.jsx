@@ -42,6 +42,14 @@ test('the counts follow the search', async () => {
   ]);
 });
 
+test('a search hides the summary card', async () => {
+  await renderHistory(HISTORY);
+
+  await enterQuery('acme');
+
+  expect(screen.queryByRole('button', { name: /^Insights/ })).toBeNull();
+});
+
 test('a filter and a search apply together', async () => {
   await renderHistory(HISTORY);
 

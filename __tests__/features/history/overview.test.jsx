@@ -10,12 +10,13 @@ test('the summary card shows every figure that applies', async () => {
   await renderHistory([
     { amount: 120000, validUntil: '2027-01-10' },
     { amount: 14400, billingPeriod: 'month' },
+    { amount: 9600, billingPeriod: 'year' },
     { currency: 'EUR' },
     { declinedAt: '2027-01-05T12:00' },
   ]);
 
   expect(await findButton(/^Insights, /)).toHaveAccessibleName(
-    'Insights, Awaiting reply £1,200.00, + £144.00 a month, + 1 other currency, Win rate 0%, 1 needs a follow-up',
+    'Insights, Awaiting reply £1,200.00, + £144.00 a month, + £96.00 a year, + 1 other currency, Win rate 0%, 1 needs a follow-up',
   );
 });
 

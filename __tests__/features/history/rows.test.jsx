@@ -45,6 +45,14 @@ test('pressing a row opens the proposal', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a closed row renders no swipe action', async () => {
+  await renderHistory([{}]);
+
+  expect(
+    screen.queryByText('Duplicate', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
 describe('Delete', () => {
   test('removes the row once it is confirmed', async () => {
     await renderHistory([{}]);

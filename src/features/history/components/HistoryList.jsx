@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import RecyclerList from '../../../components/layout/RecyclerList';
@@ -22,28 +22,34 @@ export default function HistoryList({ summaries }) {
   const today = useToday();
   const padding = useContentPadding({ hasFloatingButton: true });
   const filter = useHistoryFilter(summaries);
-  const [openRowId, setOpenRowId] = useState(null);
+  const listRef = useRef(null);
+  const openRowRef = useRef(null);
   const hasAllSummaries = useSelector(selectHasAllSummaries);
   // After a lapse or a restore, the end of the list can be far off screen.
   const isUsageInHeader = summaries.length > FREE_LIMITS.proposal;
 
+  useEffect(() => {
+    listRef.current.scrollToTop({ animated: false });
+  }, [filter.query]);
+
   return (
     <RecyclerList
+      ref={listRef}
       data={filter.getMatches(filter.status)}
       keyExtractor={getRowKey}
       renderItem={({ item }) => (
-        <HistoryRow
-          summary={item}
-          today={today}
-          isOpen={item.id === openRowId}
-          setOpenRowId={setOpenRowId}
-        />
+        <HistoryRow summary={item} today={today} openRowRef={openRowRef} />
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <HistoryOverviewCard defaultCurrency={summaries[0].currency} />
-          {isUsageInHeader && <FreeUsageNotice />}
-          <BackupReminder />
+          {/* A search needs the space above the keyboard for its results. */}
+          {filter.query === '' && (
+            <>
+              <HistoryOverviewCard defaultCurrency={summaries[0].currency} />
+              {isUsageInHeader && <FreeUsageNotice />}
+              <BackupReminder />
+            </>
+          )}
           <HistoryFilters filter={filter} />
         </View>
       }
@@ -57,7 +63,7 @@ export default function HistoryList({ summaries }) {
         hasAllSummaries ? <NoResults filter={filter} /> : null
       }
       contentContainerStyle={padding}
-      onScrollBeginDrag={() => setOpenRowId(null)}
+      onScrollBeginDrag={() => openRowRef.current?.close()}
     />
   );
 }

@@ -1,36 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ROUTES } from '../../../constants/routeNames';
 import { useDeleteProposal } from '../../../hooks/useDeleteProposal';
 import { useDuplicateProposal } from '../../../hooks/useDuplicateProposal';
-import { SPACING } from '../../../theme/metrics';
 import ProposalCard from './ProposalCard';
-import SwipeActions from './SwipeActions';
+import SwipeableRow from './SwipeableRow';
 
-/** The list holds the id of the one row whose actions are open, and passes its state setter. */
-function HistoryRow({ summary, today, isOpen, setOpenRowId }) {
+function HistoryRow({ summary, today, openRowRef }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [requestDuplicate] = useDuplicateProposal();
   const [requestDelete] = useDeleteProposal();
-  const swipeableRef = useRef(null);
   const { id } = summary;
-
-  // FlashList recycles this row for other proposals.
-  useEffect(() => {
-    swipeableRef.current.reset();
-  }, [id]);
-
-  useEffect(() => {
-    if (!isOpen) return undefined;
-    const swipeable = swipeableRef.current;
-    return () => swipeable.close();
-  }, [isOpen]);
 
   const actions = [
     {
@@ -49,31 +33,17 @@ function HistoryRow({ summary, today, isOpen, setOpenRowId }) {
     },
   ];
 
-  function closeRow() {
-    setOpenRowId(openRowId => (openRowId === id ? null : openRowId));
-  }
-
   function runAction(name) {
-    closeRow();
     if (name === 'duplicate') requestDuplicate(id);
     if (name === 'delete') requestDelete(summary);
   }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      containerStyle={styles.row}
-      onSwipeableWillOpen={() => setOpenRowId(id)}
-      onSwipeableWillClose={closeRow}
-      renderRightActions={progress => (
-        <SwipeActions
-          actions={actions}
-          progress={progress}
-          isOpen={isOpen}
-          onAction={runAction}
-        />
-      )}
+    <SwipeableRow
+      recordId={id}
+      openRowRef={openRowRef}
+      actions={actions}
+      onAction={runAction}
     >
       <ProposalCard
         summary={summary}
@@ -87,13 +57,8 @@ function HistoryRow({ summary, today, isOpen, setOpenRowId }) {
           navigation.navigate(ROUTES.PROPOSAL_DETAIL, { proposalId: id })
         }
       />
-    </Swipeable>
+    </SwipeableRow>
   );
 }
 
 export default memo(HistoryRow);
-
-const styles = StyleSheet.create({
-  // The card slides across the gutter to the edge of the screen.
-  row: { overflow: 'visible', marginBottom: SPACING.sm },
-});

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import AppPressable from '../../../components/buttons/AppPressable';
 import AppText from '../../../components/text/AppText';
@@ -6,32 +6,30 @@ import Icon from '../../../components/text/Icon';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 
-const MIN_ACTION_WIDTH = 80;
-
 /** `progress` is a shared value: 0 while the row is closed and 1 when it is open. */
-export default function SwipeActions({ actions, progress, isOpen, onAction }) {
+export default function SwipeActions({ actions, progress, onAction }) {
   const { colors } = useTheme();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
-    <Animated.View style={fadeStyle}>
-      <View aria-hidden={!isOpen} style={styles.actions}>
-        {actions.map(({ name, label, icon, color, backgroundColor }) => (
-          <AppPressable
-            key={name}
-            aria-label={label}
-            onPress={() => onAction(name)}
-            style={[
-              styles.action,
-              { backgroundColor: colors[backgroundColor] },
-            ]}
+    <Animated.View style={[styles.actions, fadeStyle]}>
+      {actions.map(({ name, label, icon, color, backgroundColor }) => (
+        <AppPressable
+          key={name}
+          aria-label={label}
+          onPress={() => onAction(name)}
+          style={[styles.action, { backgroundColor: colors[backgroundColor] }]}
+        >
+          <Icon icon={icon} color={color} />
+          <AppText
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            variant="badge"
+            color={color}
           >
-            <Icon icon={icon} color={color} />
-            <AppText variant="badge" color={color} maxFontSizeMultiplier={1.5}>
-              {label}
-            </AppText>
-          </AppPressable>
-        ))}
-      </View>
+            {label}
+          </AppText>
+        </AppPressable>
+      ))}
     </Animated.View>
   );
 }
@@ -44,11 +42,11 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.sm,
   },
   action: {
-    minWidth: MIN_ACTION_WIDTH,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.card,
   },
 });

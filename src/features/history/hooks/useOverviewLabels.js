@@ -24,8 +24,9 @@ export function useOverviewLabels(defaultCurrency) {
   return {
     awaiting: formatDisplayTotals([mainTotal], currency),
     awaitingNotes: [
-      otherTotals.length > 0 &&
-        `+ ${formatDisplayTotals(otherTotals, currency)}`,
+      ...otherTotals.map(
+        total => `+ ${formatDisplayTotals([total], currency)}`,
+      ),
       otherCurrencyCount > 0 &&
         t('history.overview.otherCurrencies', { count: otherCurrencyCount }),
     ].filter(Boolean),
