@@ -12,6 +12,9 @@ test('sent proposal', async ({ page, openApp, captureScreen, t }) => {
   await openApp({ isDemo: true });
   await openProposal(page, 'Website redesign');
   await captureScreen('detail-sent');
+  await scrollToHeading(page, t('detail.items.title'));
+  await scrollToHeading(page, t('document.options'));
+  await captureScreen('detail-items');
 
   await tapButton(page, t('detail.mark.Accepted'));
   await page.getByRole('checkbox').tap();

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { changeProposalStatus } from '../../../src/store/slices/proposalsSlice';
 import { pressButton } from '../../support/controls';
 import { injectReadFailure } from '../../support/databaseFaults';
 import {
   findShownJob,
+  openDetail,
   renderDetail,
   storeProposal,
 } from '../../support/proposalScreens';
@@ -44,6 +46,54 @@ test('shows sections, line details, options, recurring fees and the schedule', a
   expect(screen.getByText('Optional · not in the total')).toBeOnTheScreen();
   expect(screen.getByText('£10.00 a month')).toBeOnTheScreen();
   expect(screen.getByLabelText('70% · Launch, £378.00')).toBeOnTheScreen();
+});
+
+describe('optional lines', () => {
+  const listTexts = pattern =>
+    screen.getAllByText(pattern).map(text => text.props.children);
+
+  test('are listed apart, after the total', async () => {
+    await renderDetail(MIXED_PRICING);
+
+    expect(listTexts(/^(Hosting|Photography|Build|Total|Options)$/)).toEqual([
+      'Hosting',
+      'Build',
+      'Total',
+      'Options',
+      'Photography',
+    ]);
+  });
+
+  test('join the counted lines once the client has chosen them', async () => {
+    const photography = createLineItem({
+      description: 'Photography',
+      isOptional: true,
+    });
+    const training = createLineItem({
+      description: 'Training',
+      isOptional: true,
+    });
+    const { services, proposalId, runThunk } = await storeProposal({
+      status: 'Sent',
+      lineItems: [photography, training],
+    });
+    await runThunk(
+      changeProposalStatus({
+        proposalId,
+        status: 'Accepted',
+        selectedLineItemIds: [training.id],
+      }),
+    );
+
+    await openDetail(services);
+
+    expect(listTexts(/^(Photography|Training|Total|Options)$/)).toEqual([
+      'Training',
+      'Total',
+      'Options',
+      'Photography',
+    ]);
+  });
 });
 
 test('shows the same total in the history row, detail screen, wizard and PDF', async () => {
@@ -93,12 +143,18 @@ describe('line breaks in the six multiline fields', () => {
   });
 });
 
-test('renders the total of 500 lines without rendering every line', async () => {
+test('shows the total of 500 lines after the twelfth line', async () => {
+  await renderDetail({ lineItems: createNumberedLines(500) });
+
+  expect(screen.getByLabelText('Total, £50,000.00')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Line \d+$/)).toHaveLength(12);
+});
+
+test('renders only the first of 500 lines on Show all', async () => {
   await renderDetail({ lineItems: createNumberedLines(500) });
 
   await pressButton('Show all 500 items');
 
-  expect(screen.getByLabelText('Total, £50,000.00')).toBeOnTheScreen();
   expect(screen.getByText('Line 13')).toBeOnTheScreen();
   expect(screen.queryByText('Line 50')).not.toBeOnTheScreen();
 });

@@ -74,6 +74,16 @@ test('shows the total with a chosen option', async () => {
   expect(screen.getByLabelText('Total, £150.00')).toBeOnTheScreen();
 });
 
+test('removes an option from the total on a second tap', async () => {
+  await renderSignatureStep();
+  const checkbox = screen.getByRole('checkbox', { name: /^Photography/ });
+  await userEvent.press(checkbox);
+
+  await userEvent.press(checkbox);
+
+  expect(screen.getByLabelText('Total, £100.00')).toBeOnTheScreen();
+});
+
 test('marks the proposal Accepted with the chosen options', async () => {
   const { getStoredProposal } = await renderSignatureStep();
   await userEvent.press(screen.getByRole('checkbox', { name: /^Photography/ }));

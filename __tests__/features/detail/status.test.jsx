@@ -5,6 +5,7 @@ import {
   renderDetail,
   renderDetailWithOptions,
 } from '../../support/proposalScreens';
+import { createNumberedLines } from '../../support/storeFixtures';
 
 test.each([
   ['Draft', 'Sent', 'Mark as sent'],
@@ -67,6 +68,19 @@ test('adds the chosen options to the accepted total', async () => {
   expect(screen.getByLabelText('Total, £150.00')).toBeOnTheScreen();
 });
 
+test('offers the options after the twelfth on Show all', async () => {
+  const lineItems = createNumberedLines(13).map(lineItem => ({
+    ...lineItem,
+    isOptional: true,
+  }));
+  await renderDetail({ status: 'Sent', lineItems });
+  await pressButton('Mark accepted');
+
+  await pressButton('Show all 13 items');
+
+  expect(screen.getByRole('checkbox', { name: /^Line 13/ })).toBeOnTheScreen();
+});
+
 test('stays Sent when the options question is closed', async () => {
   const { getStoredProposal } = await renderDetailWithOptions();
   await pressButton('Mark accepted');
@@ -89,24 +103,29 @@ test('shows an error and keeps the status when the write fails', async () => {
 });
 
 describe('consecutive taps', () => {
+  beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
+
+  async function pressAcceptWithoutWaiting() {
+    await userEvent.press(
+      await screen.findByRole('button', { name: 'Mark accepted' }),
+    );
+  }
 
   test('a double tap on Mark as sent does not also accept', async () => {
     await renderDetail();
-    jest.useFakeTimers();
 
     await pressButton('Mark as sent');
-    await pressButton('Mark accepted');
+    await pressAcceptWithoutWaiting();
 
     expect(screen.getByLabelText('Sent, 9 Jan 2027')).toBeOnTheScreen();
   });
 
   test('a double tap on Mark accepted does not answer the options question', async () => {
     await renderDetailWithOptions();
-    jest.useFakeTimers();
 
     await pressButton('Mark accepted');
-    await pressButton('Mark accepted');
+    await pressAcceptWithoutWaiting();
 
     expect(
       screen.getByText('Which options did the client choose?'),
@@ -115,11 +134,10 @@ describe('consecutive taps', () => {
 
   test('a tap one second after Mark as sent accepts', async () => {
     await renderDetail();
-    jest.useFakeTimers();
     await pressButton('Mark as sent');
 
     await act(() => jest.advanceTimersByTimeAsync(1000));
-    await pressButton('Mark accepted');
+    await pressAcceptWithoutWaiting();
 
     expect(screen.getByLabelText('Accepted, 9 Jan 2027')).toBeOnTheScreen();
   });

@@ -1,10 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/buttons/Button';
+import DoubleTapGuard from '../../../components/buttons/DoubleTapGuard';
 import Sheet from '../../../components/layout/Sheet';
 import TotalsSummary from '../../../components/proposal/TotalsSummary';
 import { calculateTotals } from '../../../domain/totals';
+import { toggleSelectedId } from '../utils/selection';
 import OptionChecklist from './OptionChecklist';
 
 /** Asks which optional lines the client chose, and calls `onAccept(selectedLineItemIds)`. */
@@ -15,7 +17,7 @@ export default function AcceptanceSheet({
   onClose,
 }) {
   const { t } = useTranslation();
-  const [selectedLineItemIds, setSelectedLineItemIds] = useState([]);
+  const [selectedLineItemIds, toggleOption] = useReducer(toggleSelectedId, []);
   return (
     <Sheet
       title={t('detail.optionsQuestion')}
@@ -27,19 +29,21 @@ export default function AcceptanceSheet({
             proposal={proposal}
             totals={calculateTotals(proposal, selectedLineItemIds)}
           />
-          <Button
-            icon={Check}
-            label={t('detail.mark.Accepted')}
-            isLoading={isSaving}
-            onPress={() => onAccept(selectedLineItemIds)}
-          />
+          <DoubleTapGuard>
+            <Button
+              icon={Check}
+              label={t('detail.mark.Accepted')}
+              isLoading={isSaving}
+              onPress={() => onAccept(selectedLineItemIds)}
+            />
+          </DoubleTapGuard>
         </>
       }
     >
       <OptionChecklist
         proposal={proposal}
         selectedLineItemIds={selectedLineItemIds}
-        onChange={setSelectedLineItemIds}
+        onToggle={toggleOption}
       />
     </Sheet>
   );

@@ -7,11 +7,12 @@ import { useEditProposal } from '../hooks/useEditProposal';
 import StatusActions from './StatusActions';
 
 /** An incomplete draft cannot change status, so its primary action resumes the wizard. */
-export default function DetailFooter({ proposal, isSigned }) {
+export default function DetailFooter({ proposal, totals, isSigned }) {
   const { t } = useTranslation();
   const requestEdit = useEditProposal(proposal);
   const isIncomplete =
-    proposal.status === STATUS.DRAFT && findExportIssues(proposal).length > 0;
+    proposal.status === STATUS.DRAFT &&
+    findExportIssues(proposal, totals).length > 0;
 
   return isIncomplete ? (
     <Button

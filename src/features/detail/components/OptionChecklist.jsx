@@ -1,36 +1,37 @@
-import CheckboxRow from '../../../components/forms/CheckboxRow';
 import ListGroup from '../../../components/layout/ListGroup';
-import { useLabels } from '../../../components/proposal/useLabels';
+import { useCollapsedLines } from '../hooks/useCollapsedLines';
+import ShowAllButton from './content/ShowAllButton';
+import OptionCheckbox from './OptionCheckbox';
 
-/** The proposal's optional lines as checkboxes. Renders nothing when it has none. */
+/**
+ * The proposal's optional lines as checkboxes. Renders nothing when it has none.
+ * With a stable `onToggle(lineItemId)`, a tap renders only its own row.
+ */
 export default function OptionChecklist({
   title,
   proposal,
   selectedLineItemIds,
-  onChange,
+  onToggle,
 }) {
-  const labels = useLabels();
-  const optionalLineItems = proposal.lineItems.filter(
-    ({ isOptional }) => isOptional,
+  const optionalLines = useCollapsedLines(
+    proposal.lineItems.filter(({ isOptional }) => isOptional),
   );
-  if (optionalLineItems.length === 0) return null;
-
-  function changeSelection(lineItemId, isChecked) {
-    const otherIds = selectedLineItemIds.filter(id => id !== lineItemId);
-    onChange(isChecked ? [...otherIds, lineItemId] : otherIds);
-  }
+  if (optionalLines.lineCount === 0) return null;
 
   return (
-    <ListGroup title={title}>
-      {optionalLineItems.map(lineItem => (
-        <CheckboxRow
-          key={lineItem.id}
-          title={lineItem.description}
-          value={labels.formatLineAmount(lineItem, proposal.currency)}
-          isChecked={selectedLineItemIds.includes(lineItem.id)}
-          onChange={isChecked => changeSelection(lineItem.id, isChecked)}
-        />
-      ))}
-    </ListGroup>
+    <>
+      <ListGroup title={title}>
+        {optionalLines.visibleLineItems.map(lineItem => (
+          <OptionCheckbox
+            key={lineItem.id}
+            lineItem={lineItem}
+            currency={proposal.currency}
+            isChecked={selectedLineItemIds.includes(lineItem.id)}
+            onToggle={onToggle}
+          />
+        ))}
+      </ListGroup>
+      <ShowAllButton lines={optionalLines} />
+    </>
   );
 }

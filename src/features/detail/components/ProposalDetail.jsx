@@ -58,7 +58,11 @@ export default function ProposalDetail({ proposal, onBack }) {
       onBack={onBack}
       headerActions={<ProposalMenu proposal={proposal} onDeleted={onBack} />}
       footer={
-        <DetailFooter proposal={proposal} isSigned={Boolean(signedEvent)} />
+        <DetailFooter
+          proposal={proposal}
+          totals={totals}
+          isSigned={Boolean(signedEvent)}
+        />
       }
     >
       <LineItemList

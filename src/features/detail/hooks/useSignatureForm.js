@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useCallback } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -8,16 +9,27 @@ import { signatureSchema } from '../../../domain/schemas/signatureSchema';
 import { STATUS } from '../../../domain/status';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { changeProposalStatus } from '../../../store/slices/proposalsSlice';
+import { toggleSelectedId } from '../utils/selection';
 
 /** Submitting records a signed acceptance of the proposal's latest revision, then calls `onSigned`. */
 export function useSignatureForm(proposalId, onSigned) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { getCurrentDate, haptics } = useServices();
-  const form = useForm({
+  const { control, formState, getValues, setValue, handleSubmit } = useForm({
     resolver: yupResolver(signatureSchema),
     defaultValues: { selectedLineItemIds: [], signerName: '', strokes: [] },
   });
+
+  const toggleOption = useCallback(
+    lineItemId =>
+      setValue(
+        'selectedLineItemIds',
+        toggleSelectedId(getValues('selectedLineItemIds'), lineItemId),
+        { shouldDirty: true },
+      ),
+    [getValues, setValue],
+  );
 
   const [saveAcceptance, isSaving] = useAsyncAction(
     async ({ selectedLineItemIds, signerName, strokes }) => {
@@ -37,9 +49,10 @@ export function useSignatureForm(proposalId, onSigned) {
   );
 
   return {
-    control: form.control,
-    isDirty: form.formState.isDirty,
+    control,
+    toggleOption,
+    isDirty: formState.isDirty,
     isSaving,
-    submitSignature: form.handleSubmit(saveAcceptance),
+    submitSignature: handleSubmit(saveAcceptance),
   };
 }

@@ -1,25 +1,27 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
-import { useState } from 'react';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../../components/buttons/Button';
-import CardSegment from '../../../../components/layout/CardSegment';
 import Divider from '../../../../components/layout/Divider';
 import RecyclerList from '../../../../components/layout/RecyclerList';
 import { useContentPadding } from '../../../../components/layout/useContentPadding';
-import TotalsSummary from '../../../../components/proposal/TotalsSummary';
 import AppText from '../../../../components/text/AppText';
+import { groupBy } from '../../../../domain/objects';
+import { isLineCounted } from '../../../../domain/totals';
 import { SPACING } from '../../../../theme/metrics';
-import CardHeading from './CardHeading';
+import { useCollapsedLines } from '../../hooks/useCollapsedLines';
+import HeadingSegment from './HeadingSegment';
 import LineItemSegment from './LineItemSegment';
+import ShowAllButton from './ShowAllButton';
+import TotalsSegment from './TotalsSegment';
 
-// Keeps the totals and the cards below them within reach on a long proposal.
-const COLLAPSED_LINE_COUNT = 12;
+// Ends the items card and starts the options card. Every other row is a line item.
+const TOTALS_ROW = { id: 'totals' };
 
 /**
- * A screen's scrolling body: `header`, the items card, then `children`.
- * The card is drawn in segments, so that its lines can be virtualized.
+ * A screen's scrolling body: `header`, a card of the lines that count, a card of
+ * the unselected options, then `children`. The two cards are drawn in segments,
+ * so that their lines can be virtualized.
  */
 export default function LineItemList({
   proposal,
@@ -30,20 +32,44 @@ export default function LineItemList({
 }) {
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const { lineItems, sections, taxNote } = proposal;
-  const isCollapsed = !isExpanded && lineItems.length > COLLAPSED_LINE_COUNT;
+  const groups = groupBy(proposal.lineItems, lineItem =>
+    isLineCounted(lineItem, selectedLineItemIds) ? 'counted' : 'optional',
+  );
+  const countedLines = useCollapsedLines(groups.get('counted'));
+  const optionalLines = useCollapsedLines(groups.get('optional'));
+  const rows = [
+    ...countedLines.visibleLineItems,
+    TOTALS_ROW,
+    ...optionalLines.visibleLineItems,
+  ];
 
-  function renderLineItem({ item: lineItem, index }) {
-    const startsSection =
-      lineItem.sectionId !== lineItems[index - 1]?.sectionId;
+  /** Returns the section that starts at the row `index`, if any. Options have no sections. */
+  function findStartingSection(index) {
+    const lineItems = countedLines.visibleLineItems;
+    const sectionId = lineItems[index]?.sectionId;
+    if (sectionId === lineItems[index - 1]?.sectionId) return undefined;
+    return proposal.sections.find(({ id }) => id === sectionId);
+  }
+
+  function renderRow({ item, index }) {
+    if (item === TOTALS_ROW) {
+      return (
+        <View style={styles.cards}>
+          <TotalsSegment proposal={proposal} totals={totals}>
+            <ShowAllButton lines={countedLines} />
+          </TotalsSegment>
+          {groups.has('optional') && (
+            <HeadingSegment icon={ListPlus} title={t('document.options')} />
+          )}
+        </View>
+      );
+    }
     return (
       <LineItemSegment
-        lineItem={lineItem}
-        section={
-          startsSection && sections.find(({ id }) => id === lineItem.sectionId)
-        }
-        isSelected={selectedLineItemIds.includes(lineItem.id)}
+        lineItem={item}
+        section={findStartingSection(index)}
+        isLast={item === rows.at(-1)}
+        isSelected={selectedLineItemIds.includes(item.id)}
         proposal={proposal}
         totals={totals}
       />
@@ -52,16 +78,16 @@ export default function LineItemList({
 
   return (
     <RecyclerList
-      data={isCollapsed ? lineItems.slice(0, COLLAPSED_LINE_COUNT) : lineItems}
-      keyExtractor={lineItem => lineItem.id}
-      renderItem={renderLineItem}
+      data={rows}
+      keyExtractor={row => row.id}
+      getItemType={row => (row === TOTALS_ROW ? 'totals' : 'lineItem')}
+      renderItem={renderRow}
       contentContainerStyle={contentPadding}
       ListHeaderComponent={
         <View style={styles.cards}>
           {header}
-          <CardSegment isFirst style={styles.topSegment}>
-            <CardHeading icon={List} title={t('detail.items.title')} />
-            {lineItems.length === 0 && (
+          <HeadingSegment icon={List} title={t('detail.items.title')}>
+            {proposal.lineItems.length === 0 && (
               <>
                 <Divider />
                 <AppText color="onSurfaceVariant">
@@ -69,31 +95,12 @@ export default function LineItemList({
                 </AppText>
               </>
             )}
-          </CardSegment>
+          </HeadingSegment>
         </View>
       }
       ListFooterComponent={
-        <View style={styles.cards}>
-          <CardSegment isLast style={styles.bottomSegment}>
-            <Divider />
-            {isCollapsed && (
-              <Button
-                isCompact
-                variant="secondary"
-                label={t('detail.items.showAll', {
-                  lineCount: lineItems.length,
-                })}
-                trailingIcon={ChevronDown}
-                onPress={() => setIsExpanded(true)}
-              />
-            )}
-            <TotalsSummary proposal={proposal} totals={totals} />
-            {Boolean(taxNote) && (
-              <AppText variant="caption" color="onSurfaceVariant">
-                {taxNote}
-              </AppText>
-            )}
-          </CardSegment>
+        <View style={[styles.cards, styles.footer]}>
+          <ShowAllButton lines={optionalLines} />
           {children}
         </View>
       }
@@ -103,10 +110,5 @@ export default function LineItemList({
 
 const styles = StyleSheet.create({
   cards: { gap: SPACING.md },
-  topSegment: {
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
-  bottomSegment: { gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
+  footer: { paddingTop: SPACING.md },
 });

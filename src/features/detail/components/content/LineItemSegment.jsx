@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CardSegment from '../../../../components/layout/CardSegment';
 import Divider from '../../../../components/layout/Divider';
@@ -8,18 +9,19 @@ import { useLabels } from '../../../../components/proposal/useLabels';
 import { isRecurringOnly } from '../../../../domain/totals';
 import { SPACING } from '../../../../theme/metrics';
 
-/** `section` is given for the first line of a section. */
-export default function LineItemSegment({
+/** `section` is given for the first line of a section, and `isLast` for a line that ends its card. */
+function LineItemSegment({
   lineItem,
   section,
   isSelected,
+  isLast,
   proposal,
   totals,
 }) {
   const labels = useLabels();
   const { currency } = proposal;
   return (
-    <CardSegment style={styles.segment}>
+    <CardSegment isLast={isLast} style={styles.segment}>
       <Divider />
       {section && (
         <SectionLabel
@@ -44,6 +46,8 @@ export default function LineItemSegment({
     </CardSegment>
   );
 }
+
+export default memo(LineItemSegment);
 
 const styles = StyleSheet.create({
   segment: { paddingHorizontal: SPACING.lg },

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { Controller, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import TextField from '../../../../components/forms/TextField';
 import Card from '../../../../components/layout/Card';
@@ -9,7 +9,13 @@ import AppText from '../../../../components/text/AppText';
 import OptionChecklist from '../OptionChecklist';
 import SignatureField from './SignatureField';
 
-export default function SignatureStep({ control, proposal, totals }) {
+export default function SignatureStep({
+  control,
+  proposal,
+  totals,
+  selectedLineItemIds,
+  onToggleOption,
+}) {
   const { t } = useTranslation();
   const scrollViewRef = useRef(null);
   const { submitCount } = useFormState({ control });
@@ -24,17 +30,11 @@ export default function SignatureStep({ control, proposal, totals }) {
       <AppText role="heading" variant="title">
         {proposal.title}
       </AppText>
-      <Controller
-        control={control}
-        name="selectedLineItemIds"
-        render={({ field }) => (
-          <OptionChecklist
-            title={t('detail.signing.options')}
-            proposal={proposal}
-            selectedLineItemIds={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <OptionChecklist
+        title={t('detail.signing.options')}
+        proposal={proposal}
+        selectedLineItemIds={selectedLineItemIds}
+        onToggle={onToggleOption}
       />
       <Card>
         <TotalsSummary hasLargeTotal proposal={proposal} totals={totals} />

@@ -18,10 +18,8 @@ export default function SigningFlow({ proposalId, snapshot }) {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
   const [step, setStep] = useState('review');
-  const { control, isDirty, isSaving, submitSignature } = useSignatureForm(
-    proposalId,
-    () => setStep('signed'),
-  );
+  const { control, toggleOption, isDirty, isSaving, submitSignature } =
+    useSignatureForm(proposalId, () => setStep('signed'));
   const { proposal, sender, options } = snapshot;
   const selectedLineItemIds = useWatch({
     control,
@@ -61,7 +59,13 @@ export default function SigningFlow({ proposalId, snapshot }) {
         }
         {...headerProps}
       >
-        <SignatureStep control={control} proposal={proposal} totals={totals} />
+        <SignatureStep
+          control={control}
+          proposal={proposal}
+          totals={totals}
+          selectedLineItemIds={selectedLineItemIds}
+          onToggleOption={toggleOption}
+        />
       </Screen>
     );
   }

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import RetryNotice from '../../../../components/feedback/RetryNotice';
 import { useFormatter } from '../../../../contexts/FormatterContext';
 import DetailCard from '../content/DetailCard';
-import TimelineEvent from './TimelineEvent';
 import TimelineEntry from './TimelineEntry';
+import TimelineEvent from './TimelineEvent';
 
 export default function TimelineCard({ proposal, events, error, onRetry }) {
   const { t } = useTranslation();

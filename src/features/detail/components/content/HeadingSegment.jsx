@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import CardSegment from '../../../../components/layout/CardSegment';
+import { SPACING } from '../../../../theme/metrics';
+import CardHeading from './CardHeading';
+
+/** The top of a card of line items. */
+export default function HeadingSegment({ icon, title, children }) {
+  return (
+    <CardSegment isFirst style={styles.segment}>
+      <CardHeading icon={icon} title={title} />
+      {children}
+    </CardSegment>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
+});
