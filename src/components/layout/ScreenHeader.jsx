@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.header,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },

@@ -3,6 +3,8 @@ import { hasDiscount } from '../../domain/lineItems';
 import { getLineTaxMode, TAX_MODES } from '../../domain/lineTaxMode';
 import { useLabels } from './useLabels';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Returns the texts of a line's summary. `discount` and `note` are null when they do not apply. */
 export function useLineItemTexts(lineItem, currency, isSelected) {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ export function useLineItemTexts(lineItem, currency, isSelected) {
   return {
     calculation: `${labels.formatQuantity(lineItem)} × ${unitPrice}`,
     discount: hasDiscount(lineItem)
-      ? labels.formatLineDiscount(lineItem)
+      ? labels.formatLineDiscount(lineItem).replace(/ /g, NO_BREAK_SPACE)
       : null,
     note: notes.filter(Boolean).join(' · ') || null,
     amount: labels.formatLineAmount(lineItem, currency),

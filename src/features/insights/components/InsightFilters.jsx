@@ -5,8 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import Chip from '../../../components/buttons/Chip';
 import ChipGroup from '../../../components/buttons/ChipGroup';
 import PickerSheet from '../../../components/forms/PickerSheet';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { PERIOD_MONTH_COUNTS } from '../../../domain/insights';
 import { SPACING } from '../../../theme/metrics';
+
+// The window width at which the four chips fit one row at full size.
+const FULL_SIZE_WIDTH = 375;
 
 export default function InsightFilters({
   monthCount,
@@ -16,6 +20,7 @@ export default function InsightFilters({
   onChangeCurrency,
 }) {
   const { t } = useTranslation();
+  const isCompact = useIsNarrow(FULL_SIZE_WIDTH);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const periodOptions = PERIOD_MONTH_COUNTS.map(count => ({
     value: count,
@@ -28,6 +33,7 @@ export default function InsightFilters({
     <View style={styles.row}>
       <View style={styles.periods}>
         <ChipGroup
+          isCompact={isCompact}
           label={t('insights.period.label')}
           options={periodOptions}
           value={monthCount}
@@ -36,6 +42,7 @@ export default function InsightFilters({
       </View>
       {currencies.length > 1 && (
         <Chip
+          isCompact={isCompact}
           label={currency}
           aria-label={`${t('insights.currency')}, ${currency}`}
           trailingIcon={ChevronDown}
