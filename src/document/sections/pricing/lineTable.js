@@ -9,7 +9,7 @@ import { buildTotals } from './totals';
 /** In rem. Wider figures go under the description, which would have no room beside them. */
 const MAX_INLINE_FIGURES_WIDTH = 36;
 
-/** Chromium parses a style attribute on each figure several times slower than these rules. */
+/** Declares each column's width once, instead of on every figure. */
 function buildColumnStyles(columns) {
   const rules = columns.map(
     ({ className, width }) => css`
