@@ -193,3 +193,15 @@ if (Platform.OS === 'android') {
     expect(getStepTab('Client')).toBeSelected();
   });
 }
+
+test('the detail screen shows an edit once the wizard is closed', async () => {
+  await renderWizard({ wizardStep: 2 });
+  await fillField('Project title', 'Booking app');
+
+  await pressButton('Close');
+
+  await screen.findByRole('button', { name: 'Edit' });
+  expect(
+    screen.getByRole('heading', { name: 'Booking app' }),
+  ).toBeOnTheScreen();
+});
