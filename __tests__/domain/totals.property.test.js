@@ -48,22 +48,19 @@ test('equals an independent BigInt calculation when no pricing extension is used
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('a line’s net equals a big.js calculation for quantities of up to 15 digits', () => {
+test('a line’s net is exact for quantities of up to 15 digits', () => {
   const lineArbitrary = fc.record({
     quantity: fc
       .bigInt({ min: 1n, max: BigInt(1e15) })
-      .map(scaled => Big(`${scaled}e-4`).toFixed()),
+      .map(scaled => Big(`${scaled}e-4`).toFixed(4)),
     unitPrice: fc.integer({ min: 0, max: 1000 }),
     discountPct: percentArbitrary,
   });
 
   const property = fc.property(lineArbitrary, line => {
-    const expectedNet = Big(line.quantity)
-      .times(line.unitPrice)
-      .times(Big(100).minus(line.discountPct))
-      .div(100)
-      .round(0, Big.roundHalfUp);
-    expect(calculateLineNet(line)).toBe(expectedNet.toNumber());
+    expect(calculateLineNet(line)).toBe(
+      calculateExpectedTotals([line], '0').subtotal,
+    );
   });
 
   fc.assert(property, PROPERTY_OPTIONS);

@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import { PERCENT_FRACTION_DIGITS, QUANTITY_FRACTION_DIGITS } from './limits';
 import {
   allocateAmount,
   calculatePercentage,
@@ -9,37 +8,14 @@ import { groupBy, sumBy } from './objects';
 import { BILLING_PERIODS } from './proposal';
 import { calculateTaxBreakdown } from './taxes';
 
-const QUANTITY_SCALE = 10 ** QUANTITY_FRACTION_DIGITS;
-const PERCENT_SCALE = 10 ** PERCENT_FRACTION_DIGITS;
-const SCALED_ONE = BigInt(QUANTITY_SCALE);
-const SCALED_HUNDRED_PERCENT = BigInt(100 * PERCENT_SCALE);
-
-/** Returns `decimal` × `scale`, which is exact up to the 15 digits of MAX_QUANTITY. */
-function toScaledBigInt(decimal, scale) {
-  return BigInt(Math.round(Number(decimal) * scale));
-}
-
-/** Takes a non-negative BigInt and an even one, and returns a Number. */
-function divideHalfUp(dividend, divisor) {
-  return Number((dividend + divisor / 2n) / divisor);
-}
-
-/**
- * Returns the line's `gross` and `net`, before and after its discount, in minor units,
- * rounded half-up. It uses BigInt because it runs per line, where big.js is too slow.
- */
+/** Returns the line's `gross` and `net`, before and after its discount, in minor units, rounded half-up. */
 export function calculateLineTotal({ quantity, unitPrice, discountPct }) {
-  const scaledGross =
-    toScaledBigInt(quantity, QUANTITY_SCALE) * BigInt(unitPrice);
-  const scaledNetPercent =
-    SCALED_HUNDRED_PERCENT - toScaledBigInt(discountPct, PERCENT_SCALE);
-  return {
-    gross: divideHalfUp(scaledGross, SCALED_ONE),
-    net: divideHalfUp(
-      scaledGross * scaledNetPercent,
-      SCALED_ONE * SCALED_HUNDRED_PERCENT,
-    ),
-  };
+  const exactGross = Big(quantity).times(unitPrice);
+  const gross = roundToMinorUnits(exactGross);
+  if (discountPct === '0') return { gross, net: gross };
+
+  const discountAmount = calculatePercentage(exactGross, discountPct);
+  return { gross, net: roundToMinorUnits(exactGross.minus(discountAmount)) };
 }
 
 export function calculateLineNet(lineItem) {
