@@ -1,9 +1,21 @@
-import { ParseSpeeds, PDFDocument, rgb, StandardFonts } from '@cantoo/pdf-lib';
+import {
+  degrees,
+  drawText,
+  ParseSpeeds,
+  PDFDocument,
+  rgb,
+  StandardFonts,
+} from '@cantoo/pdf-lib';
 import { PAGE_MARGIN } from './pageSetup';
 
-const FOOTER_FONT_SIZE = 7.5;
-const FOOTER_BASELINE = 26;
-const FOOTER_COLOR = rgb(0.36, 0.39, 0.44);
+const FOOTER_STYLE = {
+  size: 7.5,
+  color: rgb(0.36, 0.39, 0.44),
+  y: 26,
+  rotate: degrees(0),
+  xSkew: degrees(0),
+  ySkew: degrees(0),
+};
 
 /** The standard PDF fonts cover only WinAnsi. */
 function canEncodeText(font, text) {
@@ -11,6 +23,24 @@ function canEncodeText(font, text) {
   return [...text].every(character =>
     codePoints.includes(character.codePointAt(0)),
   );
+}
+
+/** `page.drawText` would compress these few bytes, which takes longer than the rest of stamping. */
+function drawFooter(page, font, leftText, rightText) {
+  const { context } = page.doc;
+  const fontKey = page.node.newFontDictionary(font.name, font.ref);
+  const createOperators = (text, x) =>
+    drawText(font.encodeText(text), { ...FOOTER_STYLE, font: fontKey, x });
+  const rightTextWidth = font.widthOfTextAtSize(rightText, FOOTER_STYLE.size);
+  const operators = [
+    ...createOperators(leftText, PAGE_MARGIN),
+    ...createOperators(
+      rightText,
+      page.getWidth() - PAGE_MARGIN - rightTextWidth,
+    ),
+  ];
+  const stream = context.stream(operators.join('\n'));
+  page.node.addContentStream(context.register(stream));
 }
 
 /**
@@ -28,24 +58,11 @@ export async function addPageNumbers(pdfBytes, metadata) {
   pdf.setLanguage(language);
 
   const font = await pdf.embedFont(StandardFonts.Helvetica);
-  const style = {
-    font,
-    size: FOOTER_FONT_SIZE,
-    color: FOOTER_COLOR,
-    y: FOOTER_BASELINE,
-  };
-  const isNumberEncodable = canEncodeText(font, number);
+  const numberText = canEncodeText(font, number) ? number : '';
   const pages = pdf.getPages();
   pages.forEach((page, pageIndex) => {
     if (hasCoverPage && pageIndex === 0) return;
-
-    if (isNumberEncodable) page.drawText(number, { ...style, x: PAGE_MARGIN });
-    const pageLabel = `${pageIndex + 1} / ${pages.length}`;
-    const labelWidth = font.widthOfTextAtSize(pageLabel, FOOTER_FONT_SIZE);
-    page.drawText(pageLabel, {
-      ...style,
-      x: page.getWidth() - PAGE_MARGIN - labelWidth,
-    });
+    drawFooter(page, font, numberText, `${pageIndex + 1} / ${pages.length}`);
   });
 
   const bytes = await pdf.save({ objectsPerTick: Infinity });
