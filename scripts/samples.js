@@ -67,11 +67,7 @@ async function writeSamples(page) {
   for (const [name, sample, revision] of SAMPLES) {
     const printJob = createSamplePrintJob(sample, revision);
     const { bytes, pageCount } = await printNumberedPdf(page, printJob);
-    // Android's HTML is blank on screen, so the file holds the HTML for iOS.
-    const { html } = createSamplePrintJob(sample, revision, {
-      usesCssMargins: false,
-    });
-    await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.html`), html);
+    await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.html`), printJob.html);
     await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.pdf`), bytes);
     console.log(
       `build/samples/${name}.pdf: pageCount=${pageCount}, byteCount=${bytes.length}`,

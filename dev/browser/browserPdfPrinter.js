@@ -40,7 +40,6 @@ function paginateDocument(htmlDocument, paperSize) {
     `<style media="screen">
       html { padding: ${MARGIN_PIXELS}px; overflow: hidden; background: white; }
       body {
-        content-visibility: visible;
         width: ${pageWidth - 2 * MARGIN_PIXELS}px;
         height: ${pageHeight - 2 * MARGIN_PIXELS}px;
         column-count: 1;

@@ -19,12 +19,6 @@ export function buildPageStyles(paperSize, usesCssMargins) {
     body {
       width: ${width - 2 * PAGE_MARGIN}pt;
     }
-    /* The web view is never shown, so this skips its layouts before and after printing. */
-    @media screen {
-      body {
-        content-visibility: hidden;
-      }
-    }
   `;
   const paginationRules = css`
     .cover {
