@@ -30,7 +30,7 @@ describe('the currency and tax sheet', () => {
   test('changes the currency without a question while there are no prices', async () => {
     await renderItemsStep();
 
-    await saveCurrency('JPY · Yen');
+    await saveCurrency('JPY · Japanese Yen');
 
     expect(
       screen.getByRole('button', { name: 'JPY · No tax' }),
@@ -40,7 +40,7 @@ describe('the currency and tax sheet', () => {
   test('shows what a currency change does to a price', async () => {
     await renderItemsStep({ lineItems });
 
-    await saveCurrency('JPY · Yen');
+    await saveCurrency('JPY · Japanese Yen');
 
     expect(
       screen.getByText('Nothing is converted: $12.50 becomes ¥13.'),
@@ -57,7 +57,7 @@ describe('the currency and tax sheet', () => {
         lineItems,
         overallDiscountAmount: 2_00,
       });
-      await saveCurrency('JPY · Yen');
+      await saveCurrency('JPY · Japanese Yen');
 
       await pressButton(answer);
 
@@ -104,7 +104,7 @@ describe('the currency and tax sheet', () => {
     await pressButton(/^Design/);
     await pressButton('Delete');
 
-    await saveCurrency('JPY · Yen');
+    await saveCurrency('JPY · Japanese Yen');
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
