@@ -60,6 +60,18 @@ test('notes a recurring fee after the total', () => {
   ).toEqual(['then £144.00 a month']);
 });
 
+test('notes a yearly fee as an addition to the monthly fee', () => {
+  const yearlyLine = { ...line, unitPrice: 20_00, billingPeriod: 'year' };
+  const proposal = {
+    ...baseProposal,
+    lineItems: [line, monthlyLine, yearlyLine],
+  };
+
+  expect(
+    labels.listRecurringNotes(proposal, calculateTotals(proposal)),
+  ).toEqual(['then £144.00 a month', 'plus £24.00 a year']);
+});
+
 test('shows a recurring fee as the total when nothing else is charged', () => {
   const totals = calculateTotals({ ...baseProposal, lineItems: [monthlyLine] });
 

@@ -121,11 +121,11 @@ export function createLabels(t, formatter) {
     return rows;
   }
 
-  /** Returns the lines under the total: "then £144.00 a month". */
+  /** Returns the lines under the total: "then £144.00 a month", "plus £24.00 a year". */
   function listRecurringNotes({ currency }, totals) {
     if (isRecurringOnly(totals)) return [];
-    return totals.recurringTotals.map(({ total, billingPeriod }) =>
-      t('labels.thenAmount', {
+    return totals.recurringTotals.map(({ total, billingPeriod }, index) =>
+      t(index === 0 ? 'labels.thenAmount' : 'labels.plusAmount', {
         amount: formatAmount(total, currency, billingPeriod),
       }),
     );
