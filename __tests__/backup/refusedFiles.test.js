@@ -73,8 +73,8 @@ test.each([
     () => VERSION_1_BACKUP.slice(0, -1),
   ],
   [
-    'a zip of only the manifest',
-    'BACKUP_FOREIGN',
+    'a backup without its database',
+    'BACKUP_TRUNCATED',
     () => zipSync({ 'manifest.json': MANIFEST }),
   ],
   [
@@ -185,6 +185,17 @@ test.each([
     'a newer format',
     'BACKUP_TOO_NEW',
     () => replaceManifest({ formatVersion: 99 }),
+  ],
+  [
+    'a newer format with another layout',
+    'BACKUP_TOO_NEW',
+    () =>
+      zipSync({
+        'manifest.json': strToU8(
+          '{"format":"offerleaf-backup","formatVersion":2}',
+        ),
+        'data.sqlite': DATABASE,
+      }),
   ],
   [
     'a newer schema',

@@ -38,30 +38,30 @@ async function listEntries(file) {
 }
 
 /** A backup that was unzipped and zipped again has its files in an enclosing directory. */
-function findDatabaseEntry(entries) {
-  const databaseEntries = entries.filter(
-    ({ path }) => path.split('/').at(-1) === DATABASE_PATH,
+function findManifestEntry(entries) {
+  const manifestEntries = entries.filter(
+    ({ path }) => path.split('/').at(-1) === MANIFEST_PATH,
   );
-  if (databaseEntries.length === 1) return databaseEntries[0];
+  if (manifestEntries.length === 1) return manifestEntries[0];
 
   const isNested =
-    databaseEntries.length > 1 ||
-    entries.some(({ path }) => /\.zip$/i.test(path));
+    entries.filter(({ path }) => path.endsWith(`/${DATABASE_PATH}`)).length >
+      1 || entries.some(({ path }) => /\.zip$/i.test(path));
   throw new AppError(
     isNested ? ERROR_CODES.BACKUP_NESTED : ERROR_CODES.BACKUP_FOREIGN,
-    `Expected one ${DATABASE_PATH}: entryCount=${databaseEntries.length}`,
+    `Expected one ${MANIFEST_PATH}: manifestCount=${manifestEntries.length}`,
   );
 }
 
-async function readManifest(file, entries, manifestPath) {
-  const entry = entries.find(({ path }) => path === manifestPath);
+function findDatabaseEntry(entries, path) {
+  const entry = entries.find(candidate => candidate.path === path);
   if (!entry) {
     throw new AppError(
-      ERROR_CODES.BACKUP_FOREIGN,
-      `No entry has path=${manifestPath}`,
+      ERROR_CODES.BACKUP_TRUNCATED,
+      `No entry has path=${path}`,
     );
   }
-  return decodeManifest(await readZipEntry(file, entry));
+  return entry;
 }
 
 /** Other files in the directory, such as .DS_Store, are skipped. */
@@ -90,13 +90,14 @@ async function readLogos(file, entries, logoDirectory) {
  */
 export async function readArchive(file, writeDatabase, reportProgress) {
   const entries = await listEntries(file);
-  const databaseEntry = findDatabaseEntry(entries);
-  const rootDirectory = databaseEntry.path.slice(0, -DATABASE_PATH.length);
+  // The manifest comes first, since a newer format may have other entries.
+  const manifestEntry = findManifestEntry(entries);
+  const { createdAt } = decodeManifest(await readZipEntry(file, manifestEntry));
 
-  const { createdAt } = await readManifest(
-    file,
+  const rootDirectory = manifestEntry.path.slice(0, -MANIFEST_PATH.length);
+  const databaseEntry = findDatabaseEntry(
     entries,
-    rootDirectory + MANIFEST_PATH,
+    rootDirectory + DATABASE_PATH,
   );
   const logos = await readLogos(file, entries, rootDirectory + LOGO_DIRECTORY);
   await streamZipEntry(file, databaseEntry, writeDatabase, reportProgress);

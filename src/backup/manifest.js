@@ -16,8 +16,17 @@ export function encodeManifest({ createdAt, appVersion }) {
   return strToU8(JSON.stringify(manifest, null, 2));
 }
 
+/** The bytes have passed their CRC-32, so anything but a JSON object is another app's file. */
+function parseManifest(bytes) {
+  try {
+    return JSON.parse(strFromU8(bytes)) ?? {};
+  } catch {
+    return {};
+  }
+}
+
 export function decodeManifest(bytes) {
-  const { format, formatVersion, createdAt } = JSON.parse(strFromU8(bytes));
+  const { format, formatVersion, createdAt } = parseManifest(bytes);
   if (format !== FORMAT_NAME) {
     throw new AppError(ERROR_CODES.BACKUP_FOREIGN, `Unknown format=${format}`);
   }
