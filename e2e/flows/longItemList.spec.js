@@ -1,7 +1,12 @@
 import { tapButton } from '../support/controls';
 import { exposeDatabaseConnection } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
-import { enterItems, getItemRow, openItemsStep } from '../support/itemsStep';
+import {
+  dragLine,
+  enterItems,
+  getItemRow,
+  openItemsStep,
+} from '../support/itemsStep';
 
 test.use({ reducedMotion: 'reduce' });
 
@@ -14,21 +19,48 @@ function insertLines({ databaseDriver }, lineCount) {
   );
 }
 
+async function openLongList({ page, openApp, evaluateServices, t }, lineCount) {
+  await openApp({ configureServices: exposeDatabaseConnection });
+  await openItemsStep({ page, t });
+  await tapButton(page, 'Close');
+  await evaluateServices(insertLines, lineCount);
+  await tapButton(page, /^Website redesign/);
+  await tapButton(page, 'Edit');
+}
+
+/** The list renders more rows as it scrolls. */
+function scrollToLastLine(page, description) {
+  return expect(async () => {
+    await page.getByTestId('drag-handle').last().scrollIntoViewIfNeeded();
+    expect(await getItemRow(page, description).count()).toBe(1);
+  }).toPass();
+}
+
 test('a line added to a list of 50 is scrolled into view', async ({
   page,
   openApp,
   evaluateServices,
   t,
 }) => {
-  await openApp({ configureServices: exposeDatabaseConnection });
-  await openItemsStep({ page, t });
-  await tapButton(page, 'Close');
-  await evaluateServices(insertLines, 50);
-  await tapButton(page, /^Website redesign/);
-  await tapButton(page, 'Edit');
+  await openLongList({ page, openApp, evaluateServices, t }, 50);
 
   await tapButton(page, 'Add item');
   await enterItems({ page, t }, [{ description: 'Delivery', unitPrice: 5_00 }]);
 
   await expect(getItemRow(page, 'Delivery')).toBeInViewport({ ratio: 1 });
+});
+
+test('a line stays visible while it is dragged across several screens', async ({
+  page,
+  openApp,
+  evaluateServices,
+  t,
+}) => {
+  await openLongList({ page, openApp, evaluateServices, t }, 70);
+  // A FlatList never unmounts its first ten rows.
+  await dragLine(page, 11, 60);
+
+  await scrollToLastLine(page, 'Line 70');
+
+  await expect(getItemRow(page, 'Line 12')).toBeInViewport();
 });

@@ -16,12 +16,15 @@ import SectionRow from './SectionRow';
 // The library's default makes the dragged row translucent.
 const DRAG_ANIMATIONS = { opacity: 1 };
 
-// In viewport heights. Inserting or deleting a line renders every mounted row after it.
-const WINDOW_SIZE = 5;
+// In viewport heights. Inserting or deleting a line renders every mounted row after it,
+// but a dragged row is unmounted once its original position leaves the window.
+const IDLE_WINDOW_SIZE = 5;
+const DRAG_WINDOW_SIZE = 21;
 
 /** `rows` is the result of `buildItemRows`. */
 function ItemList({ rows, onAddItem, onOpenSheet }) {
-  const { panGesture, notifyDragChange, moveRow } = useItemReorder(rows.length);
+  const { panGesture, hasDragStarted, handleDragChange, moveRow } =
+    useItemReorder(rows.length);
   const dropProps = useDropFallback(moveRow);
   const scrollProps = useScrollOnAppend(rows);
   const [isOverflowing, updateHeights] = useScrollOverflow();
@@ -59,7 +62,7 @@ function ItemList({ rows, onAddItem, onOpenSheet }) {
       <ReorderableList
         data={rows}
         renderItem={renderRow}
-        windowSize={WINDOW_SIZE}
+        windowSize={hasDragStarted ? DRAG_WINDOW_SIZE : IDLE_WINDOW_SIZE}
         ListHeaderComponent={<ItemsHeader onOpenSheet={onOpenSheet} />}
         ListHeaderComponentStyle={
           rows[0].type === ROW_TYPES.LINE_ITEM && styles.headerAboveCard
@@ -68,8 +71,8 @@ function ItemList({ rows, onAddItem, onOpenSheet }) {
         cellAnimations={DRAG_ANIMATIONS}
         panGesture={panGesture}
         shouldUpdateActiveItem
-        onDragStart={notifyDragChange}
-        onIndexChange={notifyDragChange}
+        onDragStart={handleDragChange}
+        onIndexChange={handleDragChange}
         alwaysBounceVertical={false}
         style={styles.list}
         contentContainerStyle={styles.content}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -9,11 +9,15 @@ import { usePricingEditor } from './usePricingEditor';
 
 const DRAG_ACTIVATION_DISTANCE = 10;
 
-/** Returns the reorderable list's gesture and callbacks. `moveRow` also serves the accessibility actions. */
+/**
+ * Returns the reorderable list's gesture and callbacks. `moveRow` also serves the
+ * accessibility actions. `hasDragStarted` is true from a drag's start until the next move.
+ */
 export function useItemReorder(rowCount) {
   const { t } = useTranslation();
   const { notifySelection } = useServices().haptics;
   const { updatePricing } = usePricingEditor();
+  const [hasDragStarted, setHasDragStarted] = useState(false);
 
   // A pan in any direction would capture the iOS back swipe.
   const panGesture = useMemo(
@@ -25,14 +29,16 @@ export function useItemReorder(rowCount) {
     [],
   );
 
-  const notifyDragChange = useCallback(() => {
+  const handleDragChange = useCallback(() => {
     'worklet';
     scheduleOnRN(notifySelection);
+    scheduleOnRN(setHasDragStarted, true);
   }, [notifySelection]);
 
   const moveRow = useCallback(
     ({ from, to }) => {
       if (to < 0 || to >= rowCount) return;
+      setHasDragStarted(false);
       updatePricing(pricing => moveLineItemRow(pricing, from, to));
       notifySelection();
       AccessibilityInfo.announceForAccessibility(
@@ -42,5 +48,5 @@ export function useItemReorder(rowCount) {
     [notifySelection, rowCount, t, updatePricing],
   );
 
-  return { panGesture, notifyDragChange, moveRow };
+  return { panGesture, hasDragStarted, handleDragChange, moveRow };
 }
