@@ -24,7 +24,7 @@ export function useSharePdf(proposalId) {
     // The status may have changed while the PDF was being created.
     const proposal = selectProposal(store.getState(), proposalId);
     const isDraft = proposal?.status === STATUS.DRAFT;
-    if (isDraft && !(await confirmUnpricedItems(proposal.lineItems))) return;
+    if (isDraft && !(await confirmUnpricedItems(proposal))) return;
 
     await fileSharing.shareFile({ uri, fileType: 'pdf' });
     if (!isDraft) return;

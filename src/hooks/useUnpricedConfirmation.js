@@ -1,18 +1,31 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../components/feedback/useConfirmation';
+import { ROUTES } from '../constants/routeNames';
 import { listUnpricedLineItems } from '../domain/lineItems';
+import { WIZARD_STEPS } from '../domain/proposal';
 
 const MAX_LISTED_ITEM_COUNT = 10;
 
 /**
- * Returns `confirmUnpricedItems(lineItems)`, which resolves to whether they may be
+ * Returns `confirmUnpricedItems(proposal)`, which resolves to whether it may be
  * shared. It asks instead of refusing, because a line can be free on purpose.
  */
 export function useUnpricedConfirmation() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const route = useRoute();
   const requestConfirmation = useConfirmation();
 
-  return async function confirmUnpricedItems(lineItems) {
+  function openItemsStep(proposalId) {
+    const params = { proposalId, step: WIZARD_STEPS.ITEMS };
+    // `popTo` closes the preview, and reuses a wizard that is open under it.
+    if (route.name === ROUTES.PDF_PREVIEW)
+      navigation.popTo(ROUTES.WIZARD, params);
+    else navigation.navigate(ROUTES.WIZARD, params);
+  }
+
+  return async function confirmUnpricedItems({ id, lineItems }) {
     const unpricedItems = listUnpricedLineItems(lineItems);
     if (unpricedItems.length === 0) return true;
 
@@ -22,6 +35,10 @@ export function useUnpricedConfirmation() {
       listItems: unpricedItems
         .slice(0, MAX_LISTED_ITEM_COUNT)
         .map(({ description }) => description),
+      preferredAction: {
+        label: t('items.unpriced.action'),
+        onPress: () => openItemsStep(id),
+      },
       confirmLabel: t('items.unpriced.shareAnyway'),
     });
   };

@@ -10,7 +10,8 @@ const lineItems = [
   createLineItem({ description: 'Training', unitPrice: 0 }),
 ];
 
-test('asks before sharing a built-in template whose items step was never opened', async () => {
+/** Opens the preview over step 2 of a proposal from a built-in template. */
+async function renderTemplatePreview() {
   const { addProfile, services } = await createScreenStore();
   await addProfile();
   await renderApp(services);
@@ -20,6 +21,11 @@ test('asks before sharing a built-in template whose items step was never opened'
   await fillField('Client name', 'Harbor Coffee Co.');
   await pressButton('Preview');
   await screen.findByTestId('pdf-view');
+  return { services };
+}
+
+test('asks before sharing a built-in template whose items step was never opened', async () => {
+  const { services } = await renderTemplatePreview();
 
   await pressButton('Share');
 
@@ -37,6 +43,7 @@ test('names only the lines without a price', async () => {
 });
 
 test.each([
+  ['Add prices', 0],
   ['Cancel', 0],
   ['Share anyway', 1],
 ])('%s shares %i files', async (buttonName, expectedCallCount) => {
@@ -47,6 +54,40 @@ test.each([
 
   expect(services.fileSharing.shareFile).toHaveBeenCalledTimes(
     expectedCallCount,
+  );
+});
+
+describe('Add prices', () => {
+  test.each([
+    ['the detail screen', () => renderDetail({ lineItems })],
+    ['the preview', () => renderPreview({ lineItems })],
+    ['a preview over the wizard', renderTemplatePreview],
+  ])('opens the items step from %s', async (_origin, renderOrigin) => {
+    await renderOrigin();
+    await pressButton('Share');
+
+    await pressButton('Add prices');
+
+    expect(await screen.findByText('What will it cost?')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['the detail screen', 'PR-0001', () => renderDetail({ lineItems })],
+    ['the preview', 'PR-0001', () => renderPreview({ lineItems })],
+    ['a preview over the wizard', 'Proposals', renderTemplatePreview],
+  ])(
+    'from %s opens a wizard that closes to %s',
+    async (_origin, expectedTitle, renderOrigin) => {
+      await renderOrigin();
+      await pressButton('Share');
+      await pressButton('Add prices');
+
+      await pressButton('Close');
+
+      expect(
+        await screen.findByRole('heading', { name: expectedTitle }),
+      ).toBeOnTheScreen();
+    },
   );
 });
 

@@ -15,6 +15,7 @@ export default function ConfirmationDialog({
   listItems = [],
   confirmLabel,
   cancelLabel,
+  preferredAction,
   isDestructive,
   onResolve,
 }) {
@@ -22,6 +23,12 @@ export default function ConfirmationDialog({
   const styles = useStyles();
   const handleCancel = () => onResolve(false);
   const titleRef = useOverlayTitleFocus(title);
+  const confirmVariant = preferredAction ? 'secondary' : 'primary';
+
+  function runPreferredAction() {
+    handleCancel();
+    preferredAction.onPress();
+  }
 
   return (
     <Portal>
@@ -51,8 +58,14 @@ export default function ConfirmationDialog({
               </BulletText>
             ))}
           </ScrollView>
+          {preferredAction && (
+            <Button
+              label={preferredAction.label}
+              onPress={runPreferredAction}
+            />
+          )}
           <Button
-            variant={isDestructive ? 'destructive' : 'primary'}
+            variant={isDestructive ? 'destructive' : confirmVariant}
             label={confirmLabel ?? t('common.ok')}
             onPress={() => onResolve(true)}
           />
