@@ -30,6 +30,21 @@ test('lists the currency of the region first', async () => {
   expect(listPickerLabels('Currency')[0]).toBe('CHF · Swiss Franc');
 });
 
+test('lists the selected and the common currencies before the alphabetical rest', async () => {
+  await openPicker();
+  await selectPickerOption('Currency', 'JPY · Japanese Yen');
+
+  await pressButton(/^Currency, JPY/);
+
+  expect(listPickerLabels('Currency').slice(1, 6)).toEqual([
+    'JPY · Japanese Yen',
+    'USD · US Dollar',
+    'EUR · Euro',
+    'GBP · British Pound',
+    'AED · United Arab Emirates Dirham',
+  ]);
+});
+
 test('shows the selected currency', async () => {
   await openPicker();
 

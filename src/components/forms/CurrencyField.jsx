@@ -1,25 +1,43 @@
 import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { CURRENCIES, getRegionCurrency } from '../../domain/currencies';
 import SelectField from './SelectField';
 
-function listCurrencyOptions(regionCurrency, t) {
-  return [
-    ...CURRENCIES.filter(({ code }) => code === regionCurrency),
-    ...CURRENCIES.filter(({ code }) => code !== regionCurrency),
-  ].map(({ code }) => ({
+// In alphabetical order, a search for "dollar" would list USD almost last.
+const COMMON_CODES = ['USD', 'EUR', 'GBP'];
+
+function listCurrencyOptions(leadingCodes, t) {
+  const codes = new Set([
+    ...leadingCodes,
+    ...COMMON_CODES,
+    ...CURRENCIES.map(({ code }) => code),
+  ]);
+  return [...codes].map(code => ({
     value: code,
     label: `${code} · ${t(`currencies.${code}`)}`,
   }));
 }
 
-export default function CurrencyField(fieldProps) {
+export default function CurrencyField({ control, name, ...fieldProps }) {
   const { t } = useTranslation();
   const { getDeviceLocale } = useServices();
+  const selectedCode = useWatch({ control, name });
   const options = useMemo(
-    () => listCurrencyOptions(getRegionCurrency(getDeviceLocale()), t),
-    [getDeviceLocale, t],
+    () =>
+      listCurrencyOptions(
+        [getRegionCurrency(getDeviceLocale()), selectedCode],
+        t,
+      ),
+    [getDeviceLocale, selectedCode, t],
   );
-  return <SelectField options={options} {...fieldProps} />;
+  return (
+    <SelectField
+      control={control}
+      name={name}
+      options={options}
+      {...fieldProps}
+    />
+  );
 }
