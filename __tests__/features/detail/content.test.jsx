@@ -6,6 +6,7 @@ import {
   findShownJob,
   openDetail,
   renderDetail,
+  renderDetailWithOptions,
   storeProposal,
 } from '../../support/proposalScreens';
 import { renderApp } from '../../support/renderApp';
@@ -43,7 +44,7 @@ test('shows sections, line details, options, recurring fees and the schedule', a
 
   expect(screen.getByRole('heading', { name: 'Build' })).toBeOnTheScreen();
   expect(screen.getByText('Checkout')).toBeOnTheScreen();
-  expect(screen.getByText('Optional · not in the total')).toBeOnTheScreen();
+  expect(screen.getByText('Not included in the total')).toBeOnTheScreen();
   expect(screen.getByText('£10.00 a month')).toBeOnTheScreen();
   expect(screen.getByLabelText('70% · Launch, £378.00')).toBeOnTheScreen();
 });
@@ -62,6 +63,12 @@ describe('optional lines', () => {
       'Options',
       'Photography',
     ]);
+  });
+
+  test('share one note that they are not in the total', async () => {
+    await renderDetailWithOptions();
+
+    expect(listTexts(/in the total/)).toEqual(['Not included in the total']);
   });
 
   test('join the counted lines once the client has chosen them', async () => {

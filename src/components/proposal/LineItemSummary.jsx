@@ -10,14 +10,22 @@ const MIN_TEXT_WIDTH = 120;
 // A longer amount comes with a unit price that needs a phone's full width too.
 const MAX_INLINE_AMOUNT_LENGTH = 16;
 
-/** `isSelected` marks an optional line that the client chose. */
-export default function LineItemSummary({ lineItem, currency, isSelected }) {
+/**
+ * `isSelected` marks an optional line that the client chose. `hasOptionNote` is
+ * false under a heading that already says that the line is optional.
+ */
+export default function LineItemSummary({
+  lineItem,
+  currency,
+  isSelected,
+  hasOptionNote,
+}) {
   const isNarrow = useIsNarrow();
   const isPhoneWidth = useIsNarrow(SIZES.maxContentWidth);
   const { calculation, discount, note, amount } = useLineItemTexts(
     lineItem,
     currency,
-    isSelected,
+    { isSelected, hasOptionNote },
   );
   const isCounted = !lineItem.isOptional || isSelected;
   const isStacked =

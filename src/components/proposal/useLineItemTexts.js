@@ -6,7 +6,11 @@ import { useLabels } from './useLabels';
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Returns the texts of a line's summary. `discount` and `note` are null when they do not apply. */
-export function useLineItemTexts(lineItem, currency, isSelected) {
+export function useLineItemTexts(
+  lineItem,
+  currency,
+  { isSelected, hasOptionNote = true } = {},
+) {
   const { t } = useTranslation();
   const labels = useLabels();
 
@@ -23,7 +27,10 @@ export function useLineItemTexts(lineItem, currency, isSelected) {
   }
 
   const unitPrice = labels.formatAmount(lineItem.unitPrice, currency);
-  const notes = [describeOwnTax(), lineItem.isOptional && describeOption()];
+  const notes = [
+    describeOwnTax(),
+    lineItem.isOptional && hasOptionNote && describeOption(),
+  ];
   return {
     calculation: `${labels.formatQuantity(lineItem)} × ${unitPrice}`,
     discount: hasDiscount(lineItem)

@@ -3,18 +3,25 @@ import IconTile from '../../../../components/layout/IconTile';
 import AppText from '../../../../components/text/AppText';
 import { SPACING } from '../../../../theme/metrics';
 
-export default function CardHeading({ icon, title }) {
+export default function CardHeading({ icon, title, subtitle }) {
   return (
     <View style={styles.heading}>
       <IconTile icon={icon} />
-      <AppText role="heading" variant="heading" style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
+  texts: { flex: 1 },
 });

@@ -4,10 +4,10 @@ import { SPACING } from '../../../../theme/metrics';
 import CardHeading from './CardHeading';
 
 /** The top of a card of line items. */
-export default function HeadingSegment({ icon, title, children }) {
+export default function HeadingSegment({ children, ...headingProps }) {
   return (
     <CardSegment isFirst style={styles.segment}>
-      <CardHeading icon={icon} title={title} />
+      <CardHeading {...headingProps} />
       {children}
     </CardSegment>
   );

@@ -59,7 +59,11 @@ export default function LineItemList({
             <ShowAllButton lines={countedLines} />
           </TotalsSegment>
           {groups.has('optional') && (
-            <HeadingSegment icon={ListPlus} title={t('document.options')} />
+            <HeadingSegment
+              icon={ListPlus}
+              title={t('document.options')}
+              subtitle={t('detail.items.optionsHint')}
+            />
           )}
         </View>
       );

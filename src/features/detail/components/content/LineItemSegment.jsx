@@ -38,6 +38,7 @@ function LineItemSegment({
           lineItem={lineItem}
           currency={currency}
           isSelected={isSelected}
+          hasOptionNote={isSelected}
         />
         {Boolean(lineItem.details) && (
           <StructuredText isSecondary text={lineItem.details} />
