@@ -49,6 +49,15 @@ test('shows sections, line details, options, recurring fees and the schedule', a
   expect(screen.getByLabelText('70% · Launch, £378.00')).toBeOnTheScreen();
 });
 
+test('names the tax of a line that has its own rate', async () => {
+  await renderDetail({
+    taxName: 'VAT',
+    lineItems: [createLineItem({ taxRate: '5' }), createLineItem()],
+  });
+
+  expect(screen.getByText('VAT 5%')).toBeOnTheScreen();
+});
+
 describe('optional lines', () => {
   const listTexts = pattern =>
     screen.getAllByText(pattern).map(text => text.props.children);

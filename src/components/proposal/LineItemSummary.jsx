@@ -11,12 +11,13 @@ const MIN_TEXT_WIDTH = 120;
 const MAX_INLINE_AMOUNT_LENGTH = 16;
 
 /**
+ * `pricing` holds the proposal's `currency`, `taxName` and `secondTaxName`.
  * `isSelected` marks an optional line that the client chose. `hasOptionNote` is
  * false under a heading that already says that the line is optional.
  */
 export default function LineItemSummary({
   lineItem,
-  currency,
+  pricing,
   isSelected,
   hasOptionNote,
 }) {
@@ -24,7 +25,7 @@ export default function LineItemSummary({
   const isPhoneWidth = useIsNarrow(SIZES.maxContentWidth);
   const { calculation, discount, note, amount } = useLineItemTexts(
     lineItem,
-    currency,
+    pricing,
     { isSelected, hasOptionNote },
   );
   const isCounted = !lineItem.isOptional || isSelected;

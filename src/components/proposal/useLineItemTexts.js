@@ -8,7 +8,7 @@ const NO_BREAK_SPACE = '\u00a0';
 /** Returns the texts of a line's summary. `discount` and `note` are null when they do not apply. */
 export function useLineItemTexts(
   lineItem,
-  currency,
+  { currency, taxName, secondTaxName },
   { isSelected, hasOptionNote = true } = {},
 ) {
   const { t } = useTranslation();
@@ -16,9 +16,12 @@ export function useLineItemTexts(
 
   function describeOwnTax() {
     if (getLineTaxMode(lineItem) === TAX_MODES.NONE) return t('items.notTaxed');
-    return [lineItem.taxRate, lineItem.secondTaxRate]
-      .filter(rate => rate !== null)
-      .map(rate => labels.formatTax({ rate }))
+    return [
+      { name: taxName, rate: lineItem.taxRate },
+      { name: secondTaxName, rate: lineItem.secondTaxRate },
+    ]
+      .filter(({ rate }) => rate !== null)
+      .map(labels.formatTax)
       .join(' + ');
   }
 

@@ -188,3 +188,14 @@ test('a breakdown too tall for the footer opens from the total', async () => {
 
   expect(screen.getByLabelText('Tax 7% on $100.00, $7.00')).toBeOnTheScreen();
 });
+
+test('names both taxes of a line that has its own rates', async () => {
+  await renderItemsStep({
+    taxName: 'GST',
+    secondTaxName: 'PST',
+    secondTaxRate: '7',
+    lineItems: [createLineItem({ taxRate: '5', secondTaxRate: '10' })],
+  });
+
+  expect(screen.getByText('GST 5% + PST 10%')).toBeOnTheScreen();
+});

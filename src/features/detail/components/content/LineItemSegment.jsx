@@ -36,7 +36,7 @@ function LineItemSegment({
       <View style={styles.line}>
         <LineItemSummary
           lineItem={lineItem}
-          currency={currency}
+          pricing={proposal}
           isSelected={isSelected}
           hasOptionNote={isSelected}
         />

@@ -30,10 +30,15 @@ function LineItemRow({
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const lineItem = useSelector(state => selectLineItem(state, lineItemId));
-  const currency = useDraftField('currency');
+  // Not `selectDraftPricing`, whose result changes with every line.
+  const pricing = {
+    currency: useDraftField('currency'),
+    taxName: useDraftField('taxName'),
+    secondTaxName: useDraftField('secondTaxName'),
+  };
   const { calculation, discount, note, amount } = useLineItemTexts(
     lineItem,
-    currency,
+    pricing,
   );
 
   function moveByAction({ nativeEvent: { actionName } }) {
@@ -69,7 +74,7 @@ function LineItemRow({
         onLongPress={startDrag}
         style={styles.content}
       >
-        <LineItemSummary lineItem={lineItem} currency={currency} />
+        <LineItemSummary lineItem={lineItem} pricing={pricing} />
       </AppPressable>
       {!isLast && !isDragged && <View style={styles.divider} />}
     </CardSegment>
