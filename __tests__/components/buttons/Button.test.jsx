@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import Button from '../../../src/components/buttons/Button';
 import { pressButton } from '../../support/controls';
 import { renderComponent } from '../../support/renderComponent';
@@ -17,3 +18,9 @@ test.each([
     expect(onPress).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+test('keeps its label in the layout, but invisible, while loading', () => {
+  renderComponent(<Button isLoading label="Save" />);
+
+  expect(screen.getByText('Save')).not.toBeVisible();
+});

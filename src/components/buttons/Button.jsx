@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -43,17 +43,24 @@ export default function Button({
       ]}
       {...pressableProps}
     >
-      {isLoading && <ActivityIndicator color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} />}
-      <AppText
-        variant={hasSmallLabel ? 'bodyStrong' : 'button'}
-        color={color}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </AppText>
-      {trailingIcon && <Icon icon={trailingIcon} color={color} />}
+      <View style={[styles.content, isLoading && styles.hidden]}>
+        {icon && <Icon icon={icon} color={color} />}
+        <AppText
+          variant={hasSmallLabel ? 'bodyStrong' : 'button'}
+          color={color}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        {trailingIcon && <Icon icon={trailingIcon} color={color} />}
+      </View>
+      {isLoading && (
+        <ActivityIndicator
+          color={colors[color]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </AppPressable>
   );
 }
@@ -64,7 +71,6 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
@@ -79,5 +85,13 @@ const useStyles = createThemedStyles(colors => ({
   },
   destructive: { backgroundColor: colors.error },
   text: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
+  content: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  // The content keeps its size under the spinner, so that loading changes no layout.
+  hidden: { opacity: 0 },
   label: { flexShrink: 1 },
 }));
