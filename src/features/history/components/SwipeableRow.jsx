@@ -24,8 +24,11 @@ export default function SwipeableRow({
   // FlashList recycles this row for other records.
   const [isOpen, setIsOpen] = useRecyclingState(false, [recordId]);
   useEffect(() => {
-    swipeableRef.current.reset();
-  }, [recordId]);
+    const swipeable = swipeableRef.current;
+    swipeable.reset();
+    // `reset` leaves an open row's tap gesture enabled, which cancels presses on `children`.
+    if (openRowRef.current === swipeable) swipeable.close();
+  }, [openRowRef, recordId]);
 
   // Swipeable rebuilds its gestures and worklets whenever one of these callbacks changes.
   const handleOpenStart = useCallback(() => {
