@@ -42,19 +42,18 @@ export function listPickerLabels(sheetTitle) {
         .map(row => row.props.accessibilityLabel);
 }
 
-/** Chooses an option in the open PickerSheet. With a search field, that is the first match for `optionLabel`. */
+/** Chooses an option in the open PickerSheet. A long list is searched first, since it renders only its first rows. */
 export async function selectPickerOption(sheetTitle, optionLabel) {
-  const hasSearch = screen.queryByLabelText('Search') !== null;
-  if (hasSearch) await fillField('Search', optionLabel);
-  const labels = listPickerLabels(sheetTitle);
-  const label = hasSearch ? labels[0] : optionLabel;
+  if (screen.queryByLabelText('Search')) await fillField('Search', optionLabel);
 
   if (Platform.OS !== 'ios') {
-    await userEvent.press(screen.getByRole('radio', { name: label }));
+    await userEvent.press(screen.getByRole('radio', { name: optionLabel }));
     return;
   }
   fireEvent(screen.getByLabelText(sheetTitle), 'change', {
-    nativeEvent: { newIndex: labels.indexOf(label) },
+    nativeEvent: {
+      newIndex: listPickerLabels(sheetTitle).indexOf(optionLabel),
+    },
   });
   await pressButton('Done');
 }
