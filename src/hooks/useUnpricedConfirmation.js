@@ -5,7 +5,7 @@ import { ROUTES } from '../constants/routeNames';
 import { listUnpricedLineItems } from '../domain/lineItems';
 import { WIZARD_STEPS } from '../domain/proposal';
 
-const MAX_LISTED_ITEM_COUNT = 10;
+const MAX_LISTED_ITEM_COUNT = 6;
 
 /**
  * Returns `confirmUnpricedItems(proposal)`, which resolves to whether it may be
@@ -25,6 +25,18 @@ export function useUnpricedConfirmation() {
     else navigation.navigate(ROUTES.WIZARD, params);
   }
 
+  function listDescriptions(lineItems) {
+    const descriptions = lineItems
+      .slice(0, MAX_LISTED_ITEM_COUNT)
+      .map(({ description }) => description);
+    const omittedCount = lineItems.length - descriptions.length;
+    if (omittedCount === 0) return descriptions;
+    return [
+      ...descriptions,
+      t('items.unpriced.more', { itemCount: omittedCount }),
+    ];
+  }
+
   return async function confirmUnpricedItems({ id, lineItems }) {
     const unpricedItems = listUnpricedLineItems(lineItems);
     if (unpricedItems.length === 0) return true;
@@ -32,9 +44,7 @@ export function useUnpricedConfirmation() {
     return requestConfirmation({
       title: t('items.unpriced.shareTitle'),
       message: t('items.unpriced.message', { count: unpricedItems.length }),
-      listItems: unpricedItems
-        .slice(0, MAX_LISTED_ITEM_COUNT)
-        .map(({ description }) => description),
+      listItems: listDescriptions(unpricedItems),
       preferredAction: {
         label: t('items.unpriced.action'),
         onPress: () => openItemsStep(id),

@@ -42,6 +42,18 @@ test('names only the lines without a price', async () => {
   expect(screen.queryByText('Storefront')).toBeNull();
 });
 
+test('counts the unpriced lines after the first six', async () => {
+  await renderPreview({
+    lineItems: Array.from({ length: 9 }, () =>
+      createLineItem({ unitPrice: 0 }),
+    ),
+  });
+
+  await pressButton('Share');
+
+  expect(screen.getByText('and 3 more')).toBeOnTheScreen();
+});
+
 test.each([
   ['Add prices', 0],
   ['Cancel', 0],
