@@ -49,7 +49,7 @@ describe('the plan', () => {
     const { billing } = await openSettings();
     billing.setPremium(true);
 
-    await pressButton('Restore');
+    await pressButton('Restore purchase');
 
     expect(await screen.findByText('Premium restored')).toBeOnTheScreen();
     expect(screen.getByText('Active')).toBeOnTheScreen();

@@ -45,7 +45,7 @@ export default function PlanHeader({ isPremium }) {
         <Button
           variant="text"
           color="summaryFigure"
-          label={t('premium.restore.action')}
+          label={t('settings.plan.restore')}
           accessibilityHint={t('premium.restore.hint')}
           isLoading={isRestoring}
           onPress={requestRestore}
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.md,
+    gap: SPACING.md,
   },
   status: {
     maxWidth: '100%',
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginHorizontal: -SPACING.sm,
+    margin: -SPACING.sm,
   },
 });
