@@ -1,8 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createTextSearch } from '../../domain/search';
 import NoMatchesState from '../feedback/NoMatchesState';
 import SearchField from './SearchField';
+import { useTextSearch } from './useTextSearch';
 
 const getOptionTexts = option => [option.label];
 
@@ -10,10 +10,7 @@ const getOptionTexts = option => [option.label];
 export default function OptionSearch({ OptionsView, options, ...viewProps }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const matchingOptions = useMemo(
-    () => createTextSearch(options, getOptionTexts)(query),
-    [options, query],
-  );
+  const matchingOptions = useTextSearch(options, getOptionTexts, query);
   return (
     <>
       <SearchField

@@ -1,12 +1,7 @@
-import { useMemo } from 'react';
 import { SEARCH_TEXT_GETTERS } from '../../domain/library';
-import { createTextSearch } from '../../domain/search';
+import { useTextSearch } from '../forms/useTextSearch';
 
 /** Returns those of a list's `records` that match `query`. */
 export function useLibrarySearch(listName, records, query) {
-  const searchRecords = useMemo(
-    () => createTextSearch(records, SEARCH_TEXT_GETTERS[listName]),
-    [listName, records],
-  );
-  return useMemo(() => searchRecords(query), [searchRecords, query]);
+  return useTextSearch(records, SEARCH_TEXT_GETTERS[listName], query);
 }
